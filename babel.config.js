@@ -1,0 +1,13 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'module-resolver',
+      {cwd: 'packagejson', root: ['./src'], extensions: ['.ts', '.tsx']},
+    ],
+    // zod 4 uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    // The worklets plugin must be the last entry.
+    'react-native-worklets/plugin',
+  ],
+};
