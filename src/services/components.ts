@@ -1,0 +1,80 @@
+import type {ComponentType, ReactNode, Ref} from 'react';
+import type {TextInput, TextInputProps} from 'react-native';
+import type {Coordinates} from 'domain/geography/types';
+
+export interface MapPin extends Coordinates {
+  id: string;
+  label: string;
+  highlighted: boolean;
+}
+
+/** The circle that the camera fits. The camera moves when a value changes. */
+export interface MapViewport {
+  centre: Coordinates;
+  radiusKm: number;
+}
+
+export interface EditablePin {
+  /** Null until the user sets a position. */
+  position: Coordinates | null;
+  label: string;
+  /** Called when the pin is dropped, and when the map is tapped. */
+  onChange: (position: Coordinates) => void;
+}
+
+/** The map fills its parent. */
+export interface VenueMapProps {
+  label: string;
+  viewport: MapViewport;
+  /** Outlines the viewport's circle as the search area. */
+  showRadius?: boolean;
+  pins?: MapPin[];
+  userPosition?: Coordinates | null;
+  editablePin?: EditablePin;
+  onPinPress?: (pinId: string) => void;
+  /** Called with the new centre after the user moves the map. */
+  onPan?: (centre: Coordinates) => void;
+  /** Called if there is no access token, or the map fails to load. */
+  onUnavailable: () => void;
+}
+
+/** An inline picker; the caller supplies the surrounding sheet or card. */
+export interface DatePickerProps {
+  mode: 'date' | 'time' | 'datetime';
+  value: Date;
+  onChange: (value: Date) => void;
+  label: string;
+  /** A BCP 47 language tag. */
+  locale: string;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  minuteInterval?: 1 | 5 | 10 | 15 | 30;
+  testID?: string;
+}
+
+export interface MenuAction {
+  id: string;
+  title: string;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress: () => void;
+}
+
+export interface OverflowMenuProps {
+  label: string;
+  actions: MenuAction[];
+  /** The trigger's content. It must not handle presses itself. */
+  children: ReactNode;
+  testID?: string;
+}
+
+export type SheetTextInputProps = TextInputProps & {ref?: Ref<TextInput>};
+
+/** The components that need native code. */
+export interface PlatformComponents {
+  VenueMap: ComponentType<VenueMapProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+  OverflowMenu: ComponentType<OverflowMenuProps>;
+  /** A TextInput that keeps its bottom sheet above the keyboard. */
+  SheetTextInput: ComponentType<SheetTextInputProps>;
+}

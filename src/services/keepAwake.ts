@@ -1,0 +1,4 @@
+export interface KeepAwakeService {
+  activate(): void;
+  deactivate(): void;
+}

@@ -1,0 +1,22 @@
+export type Listener<Value> = (value: Value) => void;
+export type Unsubscribe = () => void;
+
+export interface Emitter<Value> {
+  subscribe: (listener: Listener<Value>) => Unsubscribe;
+  emit: (value: Value) => void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<Listener<Value>>();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit(value) {
+      [...listeners].forEach(listener => listener(value));
+    },
+  };
+}
