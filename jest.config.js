@@ -1,0 +1,37 @@
+/** Packages that publish only ES modules or untranspiled source for React Native. */
+const TRANSPILED_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@notifee',
+  '@reduxjs',
+  '@rnmapbox',
+  '@sayem314',
+  '@shopify',
+  'i18n-js',
+  'immer',
+  'make-plural',
+  'n2words',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-worklets/jest/resolver',
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60_000,
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/dev/testing/mockNativeModules.ts',
+  ],
+  moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
+  transform: {'\\.mjs$': 'babel-jest'},
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`,
+  ],
+};

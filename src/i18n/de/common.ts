@@ -1,0 +1,67 @@
+import type {common as english} from '../en/common';
+
+export const common: typeof english = {
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  discard: 'Verwerfen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  more: 'Weitere Optionen',
+  none: 'Keine',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  signIn: 'Anmelden',
+  loading: 'Wird geladen',
+  increase: '%{label} erhöhen',
+  decrease: '%{label} verringern',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  tomorrow: 'Morgen',
+  bestOf: 'Best of %{count}',
+  frameNumber: 'Frame %{number}',
+  duration: {hours: '%{count} Std.', minutes: '%{count} Min.'},
+  tabs: {
+    play: 'Spielen',
+    record: 'Bilanz',
+    venues: 'Clubs',
+    players: 'Spieler',
+    inbox: 'Postfach',
+    withBadge: '%{label}, %{count} neu',
+  },
+  balls: {
+    1: 'Rot',
+    2: 'Gelb',
+    3: 'Grün',
+    4: 'Braun',
+    5: 'Blau',
+    6: 'Pink',
+    7: 'Schwarz',
+  },
+  countries: {UK: 'Großbritannien', CA: 'Kanada', US: 'USA', DE: 'Deutschland'},
+  skills: {beginner: 'Anfänger', club: 'Verein', advanced: 'Erfahren'},
+  offline: {
+    title: 'Du bist offline.',
+    message: 'Alles ist auf diesem Handy gespeichert.',
+  },
+  loadFailure: {
+    title: 'Laden fehlgeschlagen',
+    message: 'Prüfe deine Verbindung und versuche es noch einmal.',
+  },
+  signedOut: {
+    title: 'Melde dich an und mach mit',
+    message: 'Finde Clubs, triff Spieler und verabrede dein nächstes Match.',
+  },
+  unsavedChanges: {
+    title: 'Änderungen verwerfen?',
+    message: 'Deine Eingaben sind noch nicht gespeichert.',
+    keepEditing: 'Weiter bearbeiten',
+  },
+  crash: {
+    title: 'Etwas ist schiefgegangen',
+    message:
+      'Deine gespeicherten Matches und Breaks sind noch auf diesem Handy.',
+    restart: 'Neu starten',
+  },
+};

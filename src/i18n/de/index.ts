@@ -1,0 +1,19 @@
+import {account} from './account';
+import {common} from './common';
+import {community} from './community';
+import {errors} from './errors';
+import {play} from './play';
+import {record} from './record';
+import {scoreboard} from './scoreboard';
+import {venues} from './venues';
+
+export const de = {
+  account,
+  common,
+  community,
+  errors,
+  play,
+  record,
+  scoreboard,
+  venues,
+};

@@ -1,0 +1,3 @@
+import type {scoreboard as english} from '../en/scoreboard';
+
+export const scoreboard: typeof english = {};
