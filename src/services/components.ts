@@ -1,37 +1,37 @@
-import type {ComponentType, ReactNode, Ref} from 'react';
+import type {ComponentType, ReactElement, ReactNode, Ref} from 'react';
 import type {TextInput, TextInputProps} from 'react-native';
 import type {Coordinates} from 'domain/geography/types';
 
-export interface MapPin extends Coordinates {
+export interface MapMarker {
   id: string;
-  label: string;
-  highlighted: boolean;
+  position: Coordinates;
+  /** Drawn centred on `position`. It handles its own presses. */
+  element: ReactElement;
 }
 
-/** The circle that the camera fits. The camera moves when a value changes. */
+/** The circle that the camera fits. */
 export interface MapViewport {
   centre: Coordinates;
   radiusKm: number;
 }
 
-export interface EditablePin {
+export interface EditableMarker {
   /** Null until the user sets a position. */
   position: Coordinates | null;
-  label: string;
-  /** Called when the pin is dropped, and when the map is tapped. */
+  element: ReactElement;
+  /** Called when the marker is dropped, and when the map is tapped. */
   onChange: (position: Coordinates) => void;
 }
 
 /** The map fills its parent. */
-export interface VenueMapProps {
+export interface MapViewProps {
   label: string;
+  /** The camera moves whenever this object's identity changes. */
   viewport: MapViewport;
   /** Outlines the viewport's circle as the search area. */
   showRadius?: boolean;
-  pins?: MapPin[];
-  userPosition?: Coordinates | null;
-  editablePin?: EditablePin;
-  onPinPress?: (pinId: string) => void;
+  markers?: MapMarker[];
+  editableMarker?: EditableMarker;
   /** Called with the new centre after the user moves the map. */
   onPan?: (centre: Coordinates) => void;
   /** Called if there is no access token, or the map fails to load. */
@@ -72,7 +72,7 @@ export type SheetTextInputProps = TextInputProps & {ref?: Ref<TextInput>};
 
 /** The components that need native code. */
 export interface PlatformComponents {
-  VenueMap: ComponentType<VenueMapProps>;
+  MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   OverflowMenu: ComponentType<OverflowMenuProps>;
   /** A TextInput that keeps its bottom sheet above the keyboard. */

@@ -1,17 +1,17 @@
+import type {InboxEvent} from 'data/api/generated';
 import type {Listener, Unsubscribe} from './subscription';
 
 /** Announces an inbox item. It holds IDs only, never user content. */
-export interface PushMessage {
-  id: string;
-  type: string;
-  /** The other player of the thread that the item belongs to. */
-  playerId: string;
-}
+export type PushMessage = InboxEvent;
+
+/** A background task stays open until the returned promise settles. */
+export type PushListener = (message: PushMessage) => void | Promise<void>;
 
 export interface PushService {
   /** Starts delivery, and resolves to the device token that the server stores. */
   register(): Promise<string>;
-  onMessage(listener: Listener<PushMessage>): Unsubscribe;
+  /** The same message can arrive more than once. */
+  onMessage(listener: PushListener): Unsubscribe;
   /** Reports notification taps, including the one that launched the app. */
   onOpen(listener: Listener<PushMessage>): Unsubscribe;
 }

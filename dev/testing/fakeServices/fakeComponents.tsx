@@ -4,23 +4,19 @@ import type {
   DatePickerProps,
   OverflowMenuProps,
   PlatformComponents,
-  VenueMapProps,
+  MapViewProps,
 } from 'services/components';
 
 /**
- * Tests read the props from the `venue-map` element, and fire its `pan`,
+ * Tests read the props from the `map` element, and fire its `pan`,
  * `unavailable` and `mapPress` events.
  */
-function FakeVenueMap(props: VenueMapProps) {
-  const hostProps = {...props, onMapPress: props.editablePin?.onChange};
+function FakeMapView({markers, editableMarker, ...props}: MapViewProps) {
+  const hostProps = {...props, onMapPress: editableMarker?.onChange};
   return (
-    <View testID="venue-map" {...hostProps}>
-      {props.pins?.map(pin => (
-        <Pressable
-          key={pin.id}
-          testID={`map-pin-${pin.id}`}
-          onPress={() => props.onPinPress?.(pin.id)}
-        />
+    <View testID="map" {...hostProps}>
+      {markers?.map(marker => (
+        <View key={marker.id}>{marker.element}</View>
       ))}
     </View>
   );
@@ -66,7 +62,7 @@ function FakeOverflowMenu({
 }
 
 export const fakeComponents: PlatformComponents = {
-  VenueMap: FakeVenueMap,
+  MapView: FakeMapView,
   DatePicker: FakeDatePicker,
   OverflowMenu: FakeOverflowMenu,
   SheetTextInput: TextInput,

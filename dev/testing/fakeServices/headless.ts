@@ -5,7 +5,7 @@ import {FakeStorage} from './fakeStorage';
 
 const EmptyComponent = () => null;
 const emptyComponents: PlatformComponents = {
-  VenueMap: EmptyComponent,
+  MapView: EmptyComponent,
   DatePicker: EmptyComponent,
   OverflowMenu: EmptyComponent,
   SheetTextInput: EmptyComponent,

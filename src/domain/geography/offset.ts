@@ -1,0 +1,31 @@
+import type {Coordinates} from './types';
+
+const KM_PER_DEGREE = 111.195;
+
+/** A displacement on the plane that is tangent to the globe at an origin. */
+export interface Offset {
+  eastKm: number;
+  northKm: number;
+}
+
+function getKmPerLongitudeDegree({lat}: Coordinates): number {
+  return KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+}
+
+export function applyOffset(
+  origin: Coordinates,
+  {eastKm, northKm}: Offset,
+): Coordinates {
+  return {
+    lat: origin.lat + northKm / KM_PER_DEGREE,
+    lng: origin.lng + eastKm / getKmPerLongitudeDegree(origin),
+  };
+}
+
+/** The inverse of `applyOffset`. */
+export function getOffset(origin: Coordinates, target: Coordinates): Offset {
+  return {
+    eastKm: (target.lng - origin.lng) * getKmPerLongitudeDegree(origin),
+    northKm: (target.lat - origin.lat) * KM_PER_DEGREE,
+  };
+}
