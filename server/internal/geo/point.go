@@ -1,0 +1,29 @@
+// Package geo provides great-circle distances and radius searches, in Go and in SQL.
+package geo
+
+import "math"
+
+// earthRadiusKm is the IUGG mean radius. The app uses the same value.
+const earthRadiusKm = 6371.0088
+
+// Point is a position in WGS 84 degrees.
+type Point struct {
+	Lat float64
+	Lng float64
+}
+
+// DistanceKm returns the haversine distance from p to other.
+func (p Point) DistanceKm(other Point) float64 {
+	latSine := math.Sin(toRadians(other.Lat-p.Lat) / 2)
+	lngSine := math.Sin(toRadians(other.Lng-p.Lng) / 2)
+	haversine := latSine*latSine + math.Cos(toRadians(p.Lat))*math.Cos(toRadians(other.Lat))*lngSine*lngSine
+	return 2 * earthRadiusKm * math.Asin(math.Sqrt(min(1, haversine)))
+}
+
+func toRadians(degrees float64) float64 {
+	return degrees * math.Pi / 180
+}
+
+func toDegrees(radians float64) float64 {
+	return radians * 180 / math.Pi
+}

@@ -1,0 +1,36 @@
+package geo
+
+import (
+	"fmt"
+	"math"
+
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+)
+
+// Columns names the SQL columns that hold a position, such as "venues.lat".
+// The names become part of the statement, so they must be constants.
+type Columns struct {
+	Lat string
+	Lng string
+}
+
+// DistanceKm returns the SQL equivalent of [Point.DistanceKm] from center to the columns.
+func (c Columns) DistanceKm(center Point) clause.Expr {
+	haversine := fmt.Sprintf(
+		"sin(radians(%[1]s - ?) / 2) ^ 2 + ? * cos(radians(%[1]s)) * sin(radians(%[2]s - ?) / 2) ^ 2",
+		c.Lat, c.Lng,
+	)
+	distance := fmt.Sprintf("(%v * asin(sqrt(least(1, %s))))", 2*earthRadiusKm, haversine)
+	return gorm.Expr(distance, center.Lat, math.Cos(toRadians(center.Lat)), center.Lng)
+}
+
+// Within returns the condition that the columns lie inside circle. Its
+// bounding box lets PostgreSQL use a B-tree index on (Lat, Lng).
+func (c Columns) Within(circle Circle) clause.Expr {
+	box := circle.BoundingBox()
+	return gorm.Expr(
+		fmt.Sprintf("(%s BETWEEN ? AND ? AND %s BETWEEN ? AND ? AND ? <= ?)", c.Lat, c.Lng),
+		box.MinLat, box.MaxLat, box.MinLng, box.MaxLng, c.DistanceKm(circle.Center), circle.RadiusKm,
+	)
+}
