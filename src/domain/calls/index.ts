@@ -1,0 +1,1 @@
+export {formatShotCall} from './shotCall';
