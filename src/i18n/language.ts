@@ -1,12 +1,17 @@
-import {findBestLanguageTag} from 'react-native-localize';
 import {LANGUAGES, type Language} from './translator';
 
 export type LanguageSetting = Language | 'system';
 
-/** Resolves `system` to the device's best supported language, or English. */
-export function resolveLanguage(setting: LanguageSetting): Language {
-  if (setting !== 'system') {
-    return setting;
-  }
-  return findBestLanguageTag(LANGUAGES)?.languageTag ?? 'en';
+export const DEFAULT_LANGUAGE: Language = 'en';
+
+function isLanguage(code: string): code is Language {
+  return LANGUAGES.some(language => language === code);
+}
+
+/** Resolves `system` to the first supported entry of `deviceLanguageCodes`. */
+export function resolveLanguage(
+  setting: LanguageSetting,
+  deviceLanguageCodes: string[],
+): Language {
+  return [setting, ...deviceLanguageCodes].find(isLanguage) ?? DEFAULT_LANGUAGE;
 }

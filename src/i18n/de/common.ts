@@ -62,6 +62,5 @@ export const common: typeof english = {
     title: 'Etwas ist schiefgegangen',
     message:
       'Deine gespeicherten Matches und Breaks sind noch auf diesem Handy.',
-    restart: 'Neu starten',
   },
 };

@@ -64,6 +64,5 @@ export const common = {
   crash: {
     title: 'Something went wrong',
     message: 'Your saved matches and breaks are still on this phone.',
-    restart: 'Restart',
   },
 };

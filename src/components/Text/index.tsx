@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from 'theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        typography[variant],
+        {color: colors[color], textAlign: align},
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
