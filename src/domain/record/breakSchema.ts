@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {MAXIMUM_BREAK} from 'domain/scoring';
 import {
   createNameSchema,
   createTextSchema,
@@ -7,19 +8,13 @@ import {
 } from 'domain/text';
 import {getToday} from './calendar';
 
-export const MIN_BREAK_POINTS = 1;
-export const MAX_BREAK_POINTS = 147;
-
 const pointsSchema = z
   .string()
   .trim()
   .min(1, {error: 'required', abort: true})
   .regex(/^\d+$/, 'notInteger')
   .transform(Number)
-  .refine(
-    points => points >= MIN_BREAK_POINTS && points <= MAX_BREAK_POINTS,
-    'outOfRange',
-  );
+  .refine(points => points >= 1 && points <= MAXIMUM_BREAK, 'outOfRange');
 
 /** Validates Break Form. Each issue's message is a code that the form translates. */
 export const breakSchema = z.object({
