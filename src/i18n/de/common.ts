@@ -28,7 +28,7 @@ export const common: typeof english = {
     venues: 'Clubs',
     players: 'Spieler',
     inbox: 'Postfach',
-    withBadge: '%{label}, %{count} neu',
+    withBadge: '%{label}, %{badge} neu',
   },
   balls: {
     1: 'Rot',

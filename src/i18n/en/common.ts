@@ -26,7 +26,7 @@ export const common = {
     venues: 'Venues',
     players: 'Players',
     inbox: 'Inbox',
-    withBadge: '%{label}, %{count} new',
+    withBadge: '%{label}, %{badge} new',
   },
   balls: {
     1: 'Red',

@@ -1,0 +1,55 @@
+import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {ConfirmDialogProvider} from 'components/ConfirmDialog';
+import {ErrorBoundary} from 'components/ErrorBoundary';
+import {ToastProvider} from 'components/Toast';
+import {DataProvider} from 'data/DataProvider';
+import {LanguageProvider} from 'i18n/LanguageProvider';
+import {NavigationProvider} from 'navigation/NavigationProvider';
+import {ServicesProvider} from 'services/context';
+import type {Services} from 'services/types';
+import {colors} from 'theme';
+
+/** Sheets render at their provider, so it is innermost and they can use every context. */
+function OverlayProviders({children}: PropsWithChildren) {
+  return (
+    <ToastProvider>
+      <ConfirmDialogProvider>
+        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      </ConfirmDialogProvider>
+    </ToastProvider>
+  );
+}
+
+export function AppProviders({
+  services,
+  children,
+}: PropsWithChildren<{services: Services}>): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesProvider services={services}>
+          <DataProvider>
+            <LanguageProvider>
+              <ErrorBoundary>
+                <NavigationProvider>
+                  <OverlayProviders>{children}</OverlayProviders>
+                </NavigationProvider>
+              </ErrorBoundary>
+            </LanguageProvider>
+          </DataProvider>
+        </ServicesProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: {flex: 1, backgroundColor: colors.background},
+});

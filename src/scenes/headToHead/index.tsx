@@ -1,0 +1,7 @@
+import type {ReactElement} from 'react';
+import {Header} from 'components/Header';
+import {Screen} from 'components/Screen';
+
+export function HeadToHeadScene(): ReactElement {
+  return <Screen header={<Header title="HeadToHead" />} />;
+}
