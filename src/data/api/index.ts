@@ -1,0 +1,2 @@
+export {toApiError, type ApiError} from './apiError';
+export * from './generated';

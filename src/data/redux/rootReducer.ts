@@ -1,0 +1,48 @@
+import {
+  combineReducers,
+  type StateFromReducersMapObject,
+} from '@reduxjs/toolkit';
+import type {Reducer, UnknownAction} from '@reduxjs/toolkit';
+import {baseApi} from 'data/api/baseApi';
+import {sessionReducer} from 'data/session/slice';
+import type {AccountStorage} from 'data/storage/AccountStorage';
+import {activeMatchSchema} from 'data/storage/schemas';
+import {syncReducer} from 'data/sync/slice';
+import {z} from 'zod';
+import {activeMatchReducer} from './activeMatch';
+import {deviceReducer} from './device';
+import {persistSlice} from './persistSlice';
+import {recordReducer} from './record/slice';
+import {settingsReducer, settingsStateSchema} from './settings/slice';
+
+function createReducers(storage: AccountStorage) {
+  return {
+    activeMatch: persistSlice(
+      storage,
+      'activeMatch',
+      activeMatchReducer,
+      z.object({match: activeMatchSchema.nullable()}),
+    ),
+    api: baseApi.reducer,
+    device: deviceReducer,
+    record: recordReducer,
+    session: sessionReducer,
+    settings: persistSlice(
+      storage,
+      'settings',
+      settingsReducer,
+      settingsStateSchema,
+    ),
+    sync: syncReducer,
+  };
+}
+
+export type RootState = StateFromReducersMapObject<
+  ReturnType<typeof createReducers>
+>;
+
+export function createRootReducer(
+  storage: AccountStorage,
+): Reducer<RootState, UnknownAction, Partial<RootState>> {
+  return combineReducers(createReducers(storage));
+}

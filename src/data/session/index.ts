@@ -1,0 +1,4 @@
+export {sessionExpired} from './actions';
+export {selectSessionStatus, selectToken, selectUser} from './slice';
+export type {SessionStatus} from './types';
+export {useSession} from './useSession';

@@ -1,0 +1,27 @@
+import type {Unsubscribe} from 'services/subscription';
+import type {Services} from 'services/types';
+import type {AppStore} from './redux/store';
+import {watchState} from './redux/watchState';
+import {selectSessionStatus} from './session/slice';
+import {startSync} from './sync/startSync';
+
+/** Starts background work for a signed-in account, and returns its stop function. */
+export type SignedInTask = (store: AppStore, services: Services) => Unsubscribe;
+
+const SIGNED_IN_TASKS: SignedInTask[] = [startSync];
+
+/** Runs the tasks until the session expires or the returned function is called. */
+export function startSignedInTasks(
+  store: AppStore,
+  services: Services,
+): Unsubscribe {
+  const stopFunctions: Unsubscribe[] = [];
+  const stopTasks = () => stopFunctions.splice(0).forEach(stop => stop());
+  if (selectSessionStatus(store.getState()) === 'signedIn') {
+    stopFunctions.push(
+      ...SIGNED_IN_TASKS.map(startTask => startTask(store, services)),
+      watchState(store, selectSessionStatus, stopTasks),
+    );
+  }
+  return stopTasks;
+}

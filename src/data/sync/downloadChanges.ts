@@ -1,0 +1,64 @@
+import type {BreakRecord, Changes, MatchRecord} from 'data/api';
+import {commitChanges} from 'data/redux/record/persistence';
+import {selectBreakEntry, selectMatchEntry} from 'data/redux/record/selectors';
+import type {RecordEntry} from 'data/redux/record/types';
+import type {AppThunk} from 'data/redux/store';
+import {selectUser, userReceived} from 'data/session/slice';
+import {z} from 'zod';
+import {decodeBreakRecords, decodeMatchRecords} from './apiRecords';
+import {downloadProgressed} from './slice';
+import {getChanges} from './syncRequests';
+
+const CURSOR_NAME = 'cursor';
+
+/** A pending edit is kept for the server to judge, but a deletion is final. */
+function shouldAdopt(
+  record: MatchRecord | BreakRecord,
+  entry: RecordEntry | undefined,
+): boolean {
+  return record.deleted || entry?.syncState !== 'pending';
+}
+
+function commitPage(page: Changes): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const matches = page.matches.filter(record =>
+      shouldAdopt(record, selectMatchEntry(getState(), record.id)),
+    );
+    const breaks = page.breaks.filter(record =>
+      shouldAdopt(record, selectBreakEntry(getState(), record.id)),
+    );
+    return dispatch(
+      commitChanges({
+        ...decodeMatchRecords(matches),
+        ...decodeBreakRecords(breaks),
+      }),
+    );
+  };
+}
+
+/** Pulls every page after the stored cursor. */
+export function downloadChanges(): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {storage}) => {
+    let cursor = await storage.readValue(CURSOR_NAME, z.string());
+    let recordCount = 0;
+    let hasMore = true;
+    while (hasMore) {
+      // A routine pull of one page is too short to show progress for.
+      if (cursor === undefined || recordCount > 0) {
+        dispatch(downloadProgressed(recordCount));
+      }
+      const userBeforeRequest = selectUser(getState());
+      const page = await dispatch(getChanges({cursor}));
+      // A profile that was saved during the request is newer than the page's.
+      if (page.user && selectUser(getState()) === userBeforeRequest) {
+        dispatch(userReceived(page.user));
+      }
+      await dispatch(commitPage(page));
+      if (page.cursor !== cursor) {
+        storage.writeValue(CURSOR_NAME, page.cursor);
+      }
+      recordCount += page.matches.length + page.breaks.length;
+      ({cursor, hasMore} = page);
+    }
+  };
+}

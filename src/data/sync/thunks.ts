@@ -1,0 +1,64 @@
+import {selectIsOnline} from 'data/redux/device';
+import {commitEdit} from 'data/redux/record/thunks';
+import type {RecordEntry} from 'data/redux/record/types';
+import type {AppThunk, RootState} from 'data/redux/store';
+import {refreshTokenIfOld} from 'data/session/refreshToken';
+import {selectSessionStatus} from 'data/session/slice';
+import {backUpActiveMatch} from './backUpActiveMatch';
+import {downloadChanges} from './downloadChanges';
+import type {Attempt} from './RetryScheduler';
+import {selectRefusedEntries} from './selectors';
+import {syncEnded, syncFailed} from './slice';
+import {uploadSettings} from './syncSettings';
+import {uploadRecord} from './uploadRecord';
+
+function isSignedIn(state: RootState): boolean {
+  return selectSessionStatus(state) === 'signedIn';
+}
+
+function attemptSync(): AppThunk<ReturnType<Attempt>> {
+  return async (dispatch, getState) => {
+    if (!isSignedIn(getState())) {
+      return 'done';
+    }
+    try {
+      await dispatch(uploadRecord());
+      await dispatch(downloadChanges());
+      await dispatch(refreshTokenIfOld());
+      await dispatch(uploadSettings());
+      await dispatch(backUpActiveMatch());
+    } catch {
+      // Otherwise reconnecting or signing in starts the next attempt.
+      if (selectIsOnline(getState()) && isSignedIn(getState())) {
+        dispatch(syncFailed());
+        return 'retry';
+      }
+    }
+    dispatch(syncEnded());
+    return 'done';
+  };
+}
+
+/** Resolves after one whole attempt. `selectSyncStatus` has its outcome. */
+export function syncNow(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, {syncScheduler}) =>
+    syncScheduler.run(() => dispatch(attemptSync()));
+}
+
+function markPending<Content>(
+  entry: RecordEntry<Content>,
+): RecordEntry<Content> {
+  return {...entry, syncState: 'pending', refusal: undefined};
+}
+
+export function retryRefusedRecords(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const {matches, breaks} = selectRefusedEntries(getState());
+    return dispatch(
+      commitEdit({
+        matches: matches.map(markPending),
+        breaks: breaks.map(markPending),
+      }),
+    );
+  };
+}
