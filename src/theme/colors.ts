@@ -71,6 +71,7 @@ export const shadows = {
   header: '0 4px 14px rgba(201, 29, 36, 0.2)',
   active: '0 0 18px rgba(225, 29, 37, 0.3)',
   primary: '0 0 20px rgba(255, 43, 20, 0.38)',
+  gold: '0 0 18px rgba(241, 212, 141, 0.5)',
   ball: '0 3px 6px rgba(0, 0, 0, 0.45)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.7)',
 } as const;

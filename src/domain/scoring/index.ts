@@ -5,6 +5,7 @@ export * from './enteredBreak';
 export * from './frame';
 export * from './legality';
 export * from './match';
+export * from './personalBest';
 export * from './players';
 export * from './remaining';
 export * from './replay';

@@ -24,3 +24,8 @@ export function getPlayerNames(match: {
 }): PerPlayer<string> {
   return {owner: match.ownerName, opponent: match.opponentName};
 }
+
+/** Formats points or frames with the owner first, such as "74–41". */
+export function formatScore(totals: PerPlayer<number>): string {
+  return `${totals.owner}–${totals.opponent}`;
+}

@@ -1,1 +1,117 @@
-export const scoreboard = {};
+export const scoreboard = {
+  voice: 'Referee voice',
+  undo: 'Undo',
+  foul: 'Foul',
+  shots: {
+    foul: 'Foul %{value}',
+    endTurn: 'End turn',
+    freeBall: 'Free ball potted',
+    playAgain: 'Play again',
+    replaceBalls: 'Replace',
+    removeRed: 'Red down',
+    editTable: 'Edit remaining',
+    enteredBreak: 'Enter a break',
+    respotBlack: 'Respotted black',
+    rerack: 'Re-rack',
+    endFrame: 'Concede or end frame',
+  },
+  panel: {
+    atTable: 'At table',
+    frames: 'Frames',
+    snookersNeeded: {one: 'Needs 1 snooker', other: 'Needs %{count} snookers'},
+    personalBest: 'New personal best',
+  },
+  figures: {
+    break: 'Break',
+    ahead: 'Ahead',
+    behind: 'Behind',
+    level: 'Level',
+    remaining: 'Remaining',
+    reds: 'Reds',
+    notEnough: 'Not enough to catch up',
+  },
+  notable: {
+    mark: "Mark %{name}'s %{points} notable",
+    marked: "%{name}'s %{points} is notable",
+  },
+  ballOn: {
+    colour: '%{name} is on a colour',
+    breakOff: '%{name} to break off',
+    1: '%{name} is on a red',
+    2: '%{name} is on the yellow',
+    3: '%{name} is on the green',
+    4: '%{name} is on the brown',
+    5: '%{name} is on the blue',
+    6: '%{name} is on the pink',
+    7: '%{name} is on the black',
+  },
+  respot: {
+    question: 'Scores are level. Who plays first?',
+    first: '%{name} plays first',
+  },
+  result: {
+    frame: '%{name} wins the frame',
+    match: '%{name} wins the match',
+    highBreak: 'High break',
+    nextFrame: 'Next frame',
+    summary: 'Match summary',
+  },
+  table: {
+    redsLeft: 'Reds left',
+    lowestColour: 'Lowest colour left',
+    lowestColourHint: 'Choose it once the reds are gone.',
+    cleared: 'Table cleared',
+  },
+  editRemaining: {
+    override: 'Points remaining',
+    overrideHint:
+      'These balls are worth %{points}. Type a figure to show it instead, until the next pot.',
+    overrideError: 'Enter a whole number from 0 to 147.',
+    submit: 'Update table',
+  },
+  enterBreak: {
+    intro:
+      '%{name} is at the table. Set the balls left after the break, then its points.',
+    introContinued:
+      '%{name} is on a break of %{points}. Set the balls left, then the points scored since.',
+    points: 'Points',
+    range: 'These balls make %{range}.',
+    rangeExcept: 'These balls make %{range}, but not %{skipped}.',
+    required: 'Enter the points as a whole number.',
+    impossible: "That total isn't possible.",
+    noBallsPotted: 'Take the potted balls off the table first.',
+    submit: 'Add break and end turn',
+  },
+  endFrame: {question: 'Who won the frame?', submit: 'End frame'},
+  rerack: {
+    title: 'Re-rack this frame?',
+    message:
+      "The balls and scores go back to the start, and this frame's breaks won't count.",
+  },
+  endMatch: 'End match',
+  history: {
+    title: 'Frame history',
+    hint: 'Tap a colour or a foul to correct it, or a star to mark a break notable.',
+    emptyTitle: 'Nothing scored yet',
+    emptyMessage: 'Every break and foul of this match will show here.',
+    emptyAction: 'Back to the scoreboard',
+    inProgress: 'In progress',
+    wonBy: 'Won by %{name}',
+    entered: '%{points} entered by hand',
+    freeBall: 'Free ball +%{points}',
+  },
+  correction: {
+    open: 'Correct %{shot}',
+    potTitle: 'Which colour was it?',
+    foulTitle: 'What was the foul worth?',
+    hint: 'The rest of the frame is scored again from this shot.',
+    done: 'Shot corrected',
+    notCorrectable: "This shot can't be changed.",
+    illegalLaterShot:
+      'That would make shot %{number} impossible: "%{shot}" with %{name} at the table. Undo back to it first.',
+    frameUnfinished:
+      'That would leave this frame undecided, and frame %{number} has already started.',
+    matchDecided:
+      'That would end the match before frame %{number}, which has already started.',
+  },
+};

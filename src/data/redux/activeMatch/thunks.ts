@@ -8,7 +8,7 @@ import {
   toggleNotableMark,
   type Correction,
   type CorrectionRefusal,
-  type Frame,
+  type MatchState,
   type NotableMark,
   type Shot,
 } from 'domain/scoring';
@@ -45,11 +45,11 @@ export function startMatch(newMatch: NewMatch): AppThunk {
 }
 
 /**
- * Appends `shot` and returns the resulting frame, or null if `shot` is illegal.
+ * Appends `shot` and returns the resulting state, or null if `shot` is illegal.
  * The check reads the store, because a second tap can arrive before React
  * disables the control.
  */
-export function recordShot(shot: Shot): AppThunk<Frame | null> {
+export function recordShot(shot: Shot): AppThunk<MatchState | null> {
   return (dispatch, getState) => {
     const match = selectActiveMatch(getState());
     const frame = selectMatchState(getState())?.currentFrame;
@@ -60,7 +60,7 @@ export function recordShot(shot: Shot): AppThunk<Frame | null> {
       index + 1 === frame.number ? [...shots, shot] : shots,
     );
     dispatch(createChangeAction({frameShots}));
-    return selectMatchState(getState())?.currentFrame ?? null;
+    return selectMatchState(getState());
   };
 }
 

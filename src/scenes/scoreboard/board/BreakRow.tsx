@@ -1,0 +1,88 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BallCounts} from 'components/BallCounts';
+import {Card} from 'components/Card';
+import {
+  formatNotableLabel,
+  NotableStar,
+  NotableToggle,
+} from 'components/NotableToggle';
+import {Text} from 'components/Text';
+import {useTranslation} from 'i18n';
+import {colors, radii, spacing} from 'theme';
+import {ROW_HEIGHTS} from '../layout';
+import type {ViewModelProps} from '../useScoreboardViewModel';
+import {FittedText} from './FittedText';
+
+/** The break in progress with its balls, or the offer to mark the last break. */
+export function BreakRow({
+  viewModel: {frame, latestBreak, breakBallCounts},
+}: ViewModelProps): ReactElement {
+  const {t} = useTranslation();
+  const isOnBreak = frame.breakPoints > 0;
+  return (
+    <Card style={styles.row}>
+      <View accessible style={styles.figure}>
+        <FittedText variant="label" color="textSecondary">
+          {t('scoreboard.figures.break')}
+        </FittedText>
+        <Text
+          testID="current-break"
+          variant="figure"
+          color={isOnBreak ? 'gold' : 'textSecondary'}
+          allowFontScaling={false}
+          style={styles.points}>
+          {frame.breakPoints}
+        </Text>
+      </View>
+      {breakBallCounts && (
+        <BallCounts counts={breakBallCounts} style={styles.balls} />
+      )}
+      {latestBreak && isOnBreak && (
+        <NotableToggle testID="mark-notable" {...latestBreak} />
+      )}
+      {latestBreak && !isOnBreak && (
+        <NotableToggle
+          testID="mark-notable"
+          style={styles.markButton}
+          {...latestBreak}>
+          <NotableStar isNotable={latestBreak.isNotable} color="gold" />
+          <FittedText
+            variant="bodyStrong"
+            color="gold"
+            ellipsizeMode="middle"
+            style={styles.markLabel}>
+            {formatNotableLabel(latestBreak, t)}
+          </FittedText>
+        </NotableToggle>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    height: ROW_HEIGHTS.break,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: 0,
+    paddingRight: 0,
+  },
+  figure: {width: 64},
+  points: {fontSize: 34, lineHeight: 39},
+  balls: {flex: 1, flexWrap: 'nowrap', justifyContent: 'center', columnGap: 6},
+  markButton: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginRight: 10,
+    paddingHorizontal: 14,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.raised,
+  },
+  markLabel: {flexShrink: 1},
+});

@@ -1,0 +1,97 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from 'components/Badge';
+import {Card} from 'components/Card';
+import {Text} from 'components/Text';
+import {getSnookersNeeded, type Player} from 'domain/scoring';
+import {useTranslation} from 'i18n';
+import {radii, spacing} from 'theme';
+import {FittedText} from './FittedText';
+import {PersonalBestBadge} from './PersonalBestBadge';
+import type {BoardProps} from './types';
+
+export function PlayerPanel({
+  player,
+  viewModel,
+  layout,
+}: BoardProps & {player: Player}): ReactElement {
+  const {t} = useTranslation();
+  const {frame, matchState, names} = viewModel;
+  const isAtTable = frame.phase === 'playing' && frame.striker === player;
+  const personalBest = player === 'owner' ? viewModel.newPersonalBest : null;
+  const isCelebrated = frame.winner === player || personalBest !== null;
+  const seatedVariant = isCelebrated ? 'gold' : 'plain';
+  const color = isAtTable || isCelebrated ? 'text' : 'textMuted';
+  const snookers = getSnookersNeeded(frame);
+
+  return (
+    <Card
+      accessible
+      testID={`panel-${player}`}
+      variant={isAtTable ? 'active' : seatedVariant}
+      borderRadius={radii.lg}
+      style={styles.panel}>
+      <View style={styles.badgeSlot}>
+        {personalBest !== null ? (
+          <PersonalBestBadge points={personalBest} />
+        ) : (
+          isAtTable && <Badge label={t('scoreboard.panel.atTable')} />
+        )}
+      </View>
+      <FittedText
+        variant="heading"
+        color={color}
+        align="center"
+        style={styles.name}>
+        {names[player]}
+      </FittedText>
+      <Text
+        testID={`score-${player}`}
+        variant={layout.scoreVariant}
+        color={color}
+        align="center"
+        allowFontScaling={false}
+        style={styles.score}>
+        {frame.scores[player]}
+      </Text>
+      <View style={styles.frames}>
+        <FittedText variant="caption" color={color}>
+          {t('scoreboard.panel.frames')}
+        </FittedText>
+        <Text
+          testID={`frames-${player}`}
+          variant="heading"
+          color={color}
+          allowFontScaling={false}>
+          {matchState.framesWon[player]}
+        </Text>
+      </View>
+      <View style={styles.snookersSlot}>
+        {snookers?.player === player && (
+          <FittedText
+            testID="snookers-needed"
+            variant="captionStrong"
+            color="alert"
+            align="center">
+            {t('scoreboard.panel.snookersNeeded', {count: snookers.count})}
+          </FittedText>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {flex: 1, justifyContent: 'center', padding: 0},
+  badgeSlot: {height: 22, alignItems: 'center', justifyContent: 'flex-end'},
+  name: {paddingHorizontal: spacing.sm, marginTop: 2},
+  // Digits have no descenders, so the line's own spacing is surplus.
+  score: {marginVertical: -spacing.xs},
+  frames: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  snookersSlot: {height: 22},
+});

@@ -1,0 +1,64 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Touchable} from 'components/Touchable';
+import {useTranslation} from 'i18n';
+import {colors, radii, sizes} from 'theme';
+import {FittedText} from '../board/FittedText';
+import type {ViewModelProps} from '../useScoreboardViewModel';
+
+const FOLLOW_UPS = [
+  {kind: 'freeBall', testID: 'free-ball'},
+  {kind: 'playAgain', testID: 'play-again'},
+  {kind: 'replaceBalls', testID: 'replace-balls'},
+  {kind: 'removeRed', testID: 'remove-red'},
+] as const;
+
+interface FollowUpChipsProps extends ViewModelProps {
+  /** Fits the chips into the header's title area. */
+  isDense?: boolean;
+}
+
+export function FollowUpChips({
+  viewModel,
+  isDense = false,
+}: FollowUpChipsProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <View style={[styles.row, isDense && styles.denseRow]}>
+      {FOLLOW_UPS.map(({kind, testID}) => (
+        <Touchable
+          key={kind}
+          testID={testID}
+          style={[styles.chip, isDense && styles.denseChip]}
+          {...viewModel.getShotControlProps({kind})}>
+          <FittedText
+            variant={isDense ? 'tag' : 'captionStrong'}
+            align="center"
+            numberOfLines={2}
+            style={styles.label}>
+            {t(`scoreboard.shots.${kind}`)}
+          </FittedText>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', gap: 6},
+  denseRow: {gap: 2},
+  chip: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: 66,
+    height: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: radii.sm,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.raised,
+  },
+  denseChip: {flexBasis: 0, minWidth: sizes.touchTarget, paddingHorizontal: 0},
+  label: {lineHeight: 15},
+});

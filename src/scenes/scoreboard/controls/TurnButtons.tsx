@@ -1,0 +1,41 @@
+import type {ComponentProps, ReactElement} from 'react';
+import {Button} from 'components/Button';
+import {useTranslation} from 'i18n';
+import type {ViewModelProps} from '../useScoreboardViewModel';
+
+type TurnButtonProps = ViewModelProps &
+  Pick<ComponentProps<typeof Button>, 'size' | 'style'>;
+
+export function UndoButton({
+  viewModel,
+  ...props
+}: TurnButtonProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Button
+      testID="undo"
+      icon="undo"
+      label={t('scoreboard.undo')}
+      disabled={!viewModel.canUndo}
+      onPress={viewModel.undoLastShot}
+      {...props}
+    />
+  );
+}
+
+export function EndTurnButton({
+  viewModel,
+  ...props
+}: TurnButtonProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Button
+      testID="end-turn"
+      variant="accent"
+      icon="swap-horizontal"
+      label={t('scoreboard.shots.endTurn')}
+      {...viewModel.getShotControlProps({kind: 'endTurn'})}
+      {...props}
+    />
+  );
+}

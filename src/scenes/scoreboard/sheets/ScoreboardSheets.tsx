@@ -1,0 +1,60 @@
+import {useRef, useState, type ComponentType, type ReactElement} from 'react';
+import {Sheet} from 'components/Sheet';
+import type {Shot} from 'domain/scoring';
+import {useTranslation} from 'i18n';
+import type {ViewModelProps} from '../useScoreboardViewModel';
+import {EditRemainingForm} from './EditRemainingForm';
+import {EndFrameForm} from './EndFrameForm';
+import {EnterBreakForm} from './EnterBreakForm';
+import type {ShotFormProps} from './types';
+
+const SHEETS = [
+  {kind: 'editTable', testID: 'edit-remaining-sheet', Form: EditRemainingForm},
+  {kind: 'enteredBreak', testID: 'enter-break-sheet', Form: EnterBreakForm},
+  {kind: 'endFrame', testID: 'end-frame-sheet', Form: EndFrameForm},
+] as const;
+
+function SheetContent({
+  viewModel,
+  Form,
+}: ViewModelProps & {Form: ComponentType<ShotFormProps>}) {
+  // The form keeps showing the frame before its shot while the sheet closes.
+  const [frameAtOpening] = useState(viewModel.frame);
+  // Validation is asynchronous, so a double tap submits the form twice.
+  const isSubmitted = useRef(false);
+
+  function submitShot(shot: Shot) {
+    if (!isSubmitted.current) {
+      isSubmitted.current = true;
+      viewModel.setOpenSheet(null);
+      viewModel.playShot(shot);
+    }
+  }
+
+  return (
+    <Form
+      frame={frameAtOpening}
+      names={viewModel.names}
+      redsStart={viewModel.match.redsStart}
+      onSubmit={submitShot}
+    />
+  );
+}
+
+export function ScoreboardSheets({viewModel}: ViewModelProps): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      {SHEETS.map(({kind, testID, Form}) => (
+        <Sheet
+          key={kind}
+          testID={testID}
+          title={t(`scoreboard.shots.${kind}`)}
+          visible={viewModel.openSheet === kind}
+          onClose={() => viewModel.setOpenSheet(null)}>
+          <SheetContent viewModel={viewModel} Form={Form} />
+        </Sheet>
+      ))}
+    </>
+  );
+}

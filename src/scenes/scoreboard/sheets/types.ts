@@ -1,0 +1,9 @@
+import type {Frame, PerPlayer, RedsStart, Shot} from 'domain/scoring';
+
+/** The props of a form that produces one shot. */
+export interface ShotFormProps {
+  frame: Frame;
+  names: PerPlayer<string>;
+  redsStart: RedsStart;
+  onSubmit: (shot: Shot) => void;
+}
