@@ -12,7 +12,7 @@ const LOGO_SIZE = 760;
 /** Keeps the logo inside the 66 dp safe zone of a 108 dp adaptive icon. */
 const ADAPTIVE_LOGO_SIZE = 500;
 
-/** Centres an SVG file, at `size` pixels, on a transparent canvas. */
+/** Centers an SVG file, at `size` pixels, on a transparent canvas. */
 function renderLayer(name: string, size: number): Promise<Buffer> {
   const margin = (CANVAS_SIZE - size) / 2;
   return sharp(path.join(SOURCE_DIRECTORY, `${name}.svg`))

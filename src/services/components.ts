@@ -5,13 +5,13 @@ import type {Coordinates} from 'domain/geography/types';
 export interface MapMarker {
   id: string;
   position: Coordinates;
-  /** Drawn centred on `position`. It handles its own presses. */
+  /** Drawn centered on `position`. It handles its own presses. */
   element: ReactElement;
 }
 
 /** The circle that the camera fits. */
 export interface MapViewport {
-  centre: Coordinates;
+  center: Coordinates;
   radiusKm: number;
 }
 
@@ -32,8 +32,8 @@ export interface MapViewProps {
   showRadius?: boolean;
   markers?: MapMarker[];
   editableMarker?: EditableMarker;
-  /** Called with the new centre after the user moves the map. */
-  onPan?: (centre: Coordinates) => void;
+  /** Called with the new center after the user moves the map. */
+  onPan?: (center: Coordinates) => void;
   /** Called if there is no access token, or the map fails to load. */
   onUnavailable: () => void;
 }

@@ -4,6 +4,7 @@ export type Unsubscribe = () => void;
 export interface Emitter<Value> {
   subscribe: (listener: Listener<Value>) => Unsubscribe;
   emit: (value: Value) => void;
+  hasListeners: () => boolean;
 }
 
 export function createEmitter<Value>(): Emitter<Value> {
@@ -15,6 +16,7 @@ export function createEmitter<Value>(): Emitter<Value> {
         listeners.delete(listener);
       };
     },
+    hasListeners: () => listeners.size > 0,
     emit(value) {
       [...listeners].forEach(listener => listener(value));
     },

@@ -3,30 +3,30 @@ import type {Coordinates} from 'domain/geography/types';
 
 const MAX_LATITUDE = 85;
 
-/** Pixels to the right of, and below, the centre of the map. */
+/** Pixels to the right of, and below, the center of the map. */
 export interface Point {
   x: number;
   y: number;
 }
 
 export interface Camera {
-  centre: Coordinates;
+  center: Coordinates;
   pixelsPerKm: number;
 }
 
 export function projectPosition(
-  {centre, pixelsPerKm}: Camera,
+  {center, pixelsPerKm}: Camera,
   position: Coordinates,
 ): Point {
-  const {eastKm, northKm} = getOffset(centre, position);
+  const {eastKm, northKm} = getOffset(center, position);
   return {x: eastKm * pixelsPerKm, y: -northKm * pixelsPerKm};
 }
 
 export function unprojectPoint(
-  {centre, pixelsPerKm}: Camera,
+  {center, pixelsPerKm}: Camera,
   {x, y}: Point,
 ): Coordinates {
-  const {lat, lng} = applyOffset(centre, {
+  const {lat, lng} = applyOffset(center, {
     eastKm: x / pixelsPerKm,
     northKm: -y / pixelsPerKm,
   });

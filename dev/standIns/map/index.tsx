@@ -40,9 +40,9 @@ function getMarkerStyle({x, y}: Point): CSSProperties {
   };
 }
 
-function getCircleStyle(centre: Point, radius: number): CSSProperties {
+function getCircleStyle(center: Point, radius: number): CSSProperties {
   return {
-    ...getMarkerStyle(centre),
+    ...getMarkerStyle(center),
     width: radius * 2,
     height: radius * 2,
     border: `1px solid ${colors.mapRadiusLine}`,
@@ -78,7 +78,7 @@ export function MapView(props: MapViewProps): ReactElement {
   const [radiusPixels, setRadiusPixels] = useState(100);
   const [basemapOffset, setBasemapOffset] = useState<Point>({x: 0, y: 0});
   const camera = {
-    centre: visible.centre,
+    center: visible.center,
     pixelsPerKm: radiusPixels / visible.radiusKm,
   };
 
@@ -91,12 +91,12 @@ export function MapView(props: MapViewProps): ReactElement {
   }, [onUnavailable]);
 
   const pan = useDrag(delta => {
-    const centre = unprojectPoint(camera, {x: -delta.x, y: -delta.y});
-    setVisible({...visible, centre});
+    const center = unprojectPoint(camera, {x: -delta.x, y: -delta.y});
+    setVisible({...visible, center});
     setBasemapOffset(addPoints(basemapOffset, delta));
-    props.onPan?.(centre);
+    props.onPan?.(center);
   });
-  const getPoint = (position: Camera['centre']) =>
+  const getPoint = (position: Camera['center']) =>
     addPoints(projectPosition(camera, position), pan.delta);
 
   function handleClick(event: MouseEvent): void {
@@ -126,8 +126,8 @@ export function MapView(props: MapViewProps): ReactElement {
         role="group"
         aria-label={props.label}
         data-testid="map"
-        data-lat={visible.centre.lat}
-        data-lng={visible.centre.lng}
+        data-lat={visible.center.lat}
+        data-lng={visible.center.lng}
         style={surfaceStyle}
         onClick={handleClick}
         onDoubleClick={handleDoubleClick}
@@ -136,7 +136,7 @@ export function MapView(props: MapViewProps): ReactElement {
         {props.showRadius && (
           <div
             style={getCircleStyle(
-              getPoint(viewport.centre),
+              getPoint(viewport.center),
               viewport.radiusKm * camera.pixelsPerKm,
             )}
           />

@@ -13,7 +13,9 @@ import {activeMatchReducer} from './activeMatch';
 import {deviceReducer} from './device';
 import {persistSlice} from './persistSlice';
 import {recordReducer} from './record/slice';
+import {searchAreaReducer, searchAreaSchema} from './searchArea';
 import {settingsReducer, settingsStateSchema} from './settings/slice';
+import {venueCacheReducer, venueCacheSchema} from './venueCache';
 
 function createReducers(storage: AccountStorage) {
   return {
@@ -26,6 +28,12 @@ function createReducers(storage: AccountStorage) {
     api: baseApi.reducer,
     device: deviceReducer,
     record: recordReducer,
+    searchArea: persistSlice(
+      storage,
+      'searchArea',
+      searchAreaReducer,
+      searchAreaSchema,
+    ),
     session: sessionReducer,
     settings: persistSlice(
       storage,
@@ -34,6 +42,12 @@ function createReducers(storage: AccountStorage) {
       settingsStateSchema,
     ),
     sync: syncReducer,
+    venueCache: persistSlice(
+      storage,
+      'venueCache',
+      venueCacheReducer,
+      venueCacheSchema,
+    ),
   };
 }
 

@@ -1,6 +1,7 @@
+import {convertToRadians, EARTH_RADIUS_KM} from './distance';
 import type {Coordinates} from './types';
 
-const KM_PER_DEGREE = 111.195;
+const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 
 /** A displacement on the plane that is tangent to the globe at an origin. */
 export interface Offset {
@@ -9,7 +10,7 @@ export interface Offset {
 }
 
 function getKmPerLongitudeDegree({lat}: Coordinates): number {
-  return KM_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
+  return KM_PER_DEGREE * Math.cos(convertToRadians(lat));
 }
 
 export function applyOffset(

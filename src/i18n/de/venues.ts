@@ -1,3 +1,124 @@
 import type {venues as english} from '../en/venues';
 
-export const venues: typeof english = {};
+export const venues: typeof english = {
+  add: 'Club eintragen',
+  confirmedRecently: 'Kürzlich bestätigt',
+  tableCount: {one: '1 Tisch', other: '%{count} Tische'},
+  showMore: 'Mehr anzeigen',
+  signedOut: {
+    title: 'Finde deinen nächsten Tisch',
+    message:
+      'Melde dich an und finde Snooker-Clubs in Deutschland, Großbritannien, Kanada und den USA.',
+  },
+  empty: {
+    title: 'Hier gibt es noch keine Clubs – trag den ersten ein',
+    message: 'Oder wähle einen größeren Umkreis.',
+  },
+  offline: {
+    message: 'Diese Clubs hast du dir schon angesehen.',
+    pageMessage: 'Das sind die gespeicherten Angaben zum Club.',
+    emptyMessage:
+      'Auf diesem Handy sind keine Clubs aus der Gegend gespeichert. Sie laden, sobald du wieder online bist.',
+  },
+  location: {
+    label: 'Postleitzahl',
+    placeholder: 'Postleitzahl',
+    search: 'Suchen',
+    useGps: 'Meinen Standort verwenden',
+    gps: 'Mein Standort',
+    map: 'Kartenausschnitt',
+    promptTitle: 'Wo spielst du?',
+    promptMessage:
+      'Mit deinem Standort findet Framecall Clubs und Spieler in der Nähe. Andere sehen ihn nie. Eine Postleitzahl geht auch.',
+    alternative: 'Meinst du %{district} (%{country})?',
+    useAlternative: 'Wechseln',
+    openSettings: 'Erlauben',
+    failures: {
+      denied:
+        'Der Standort ist für Framecall aus. Gib stattdessen eine Postleitzahl ein.',
+      unavailable:
+        'Dein Handy findet seinen Standort nicht. Gib stattdessen eine Postleitzahl ein.',
+      timeout:
+        'Die Ortung hat zu lange gedauert. Gib stattdessen eine Postleitzahl ein.',
+      unknownPostcode:
+        'Diese Postleitzahl kennen wir nicht. Prüfe sie oder schiebe die Karte in deine Gegend.',
+    },
+  },
+  map: {
+    label: 'Karte',
+    radius: 'Umkreis',
+    searchHere: 'Hier suchen',
+    unavailable: 'Die Karte ist gerade nicht verfügbar.',
+  },
+  picker: {
+    title: 'Club wählen',
+    none: 'Kein Club',
+    recent: 'Deine Clubs',
+    nearby: 'Club suchen',
+    empty:
+      'Hier gibt es noch keine Clubs. Wähle einen größeren Umkreis oder trag deinen unter „Clubs“ ein.',
+    signedOut:
+      'Melde dich an, um einen Club zu wählen. Dieses Formular beginnt danach von vorn.',
+  },
+  page: {
+    title: 'Clubseite',
+    playedHere: 'Hier gespielt',
+    playedHereThanks:
+      'Danke. Andere sehen jetzt, dass es diesen Club noch gibt.',
+    call: '%{phone} anrufen',
+    directions: 'Route',
+    setHome: 'Als Heimclub festlegen',
+    clearHome: 'Als Heimclub entfernen',
+    homeVenue: 'Dein Heimclub',
+    homeSet: 'Das ist jetzt dein Heimclub.',
+    homeCleared: 'Das ist nicht mehr dein Heimclub.',
+    linkFailure: 'Keine App auf diesem Handy kann das öffnen.',
+    removedTitle: 'Dieser Club ist nicht mehr eingetragen',
+    missing: {
+      both: 'Tische oder Telefon ergänzen',
+      tables: 'Anzahl der Tische ergänzen',
+      phone: 'Telefonnummer ergänzen',
+      hint: 'Du kennst den Club? Hilf anderen.',
+      title: 'Angaben ergänzen',
+      thanks: 'Danke fürs Ergänzen.',
+    },
+  },
+  breakBoard: {
+    title: 'Break-Tafel',
+    period: 'Letzte 12 Monate',
+    emptyTitle: 'Die Tafel ist noch leer',
+    emptyMessage:
+      'Mach den Club zu deinem Heimclub und zähle hier ein Match, dann steht hier dein bestes Break.',
+    entry: 'Platz %{rank}: %{name}, Break von %{points}, %{date}',
+  },
+  form: {
+    editTitle: 'Club bearbeiten',
+    name: 'Name',
+    namePlaceholder: 'Wie er an der Tür steht',
+    address: 'Adresse (optional)',
+    addressPlaceholder: 'Straße und Ort',
+    country: 'Land',
+    pin: 'Markierung auf der Karte',
+    pinHint: 'Tippe auf der Karte auf den Club.',
+    pinSetHint: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
+    tables: 'Snookertische (optional)',
+    phone: 'Telefon (optional)',
+    save: 'Club speichern',
+    saved: 'Club gespeichert.',
+    errors: {
+      name: 'Gib den Namen des Clubs ein, mit höchstens %{count} Zeichen.',
+      address: 'Die Adresse darf höchstens %{count} Zeichen haben.',
+      position: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
+      tables: 'Gib eine ganze Zahl von 1 bis %{count} ein.',
+      phone: 'Gib eine Telefonnummer wie 030 23125 123 ein.',
+    },
+  },
+  duplicate: {
+    title: 'Ist das derselbe Club?',
+    message:
+      'Im Umkreis von 100 m ist schon ein Club mit ähnlichem Namen eingetragen.',
+    open: 'Das ist er',
+    add: 'Trotzdem eintragen',
+    save: 'Trotzdem speichern',
+  },
+};

@@ -1,0 +1,93 @@
+import type {ReactElement} from 'react';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import {TextField} from 'components/TextField';
+import type {SearchLocation} from 'data/redux/searchArea';
+import {useTranslation, type Translate} from 'i18n';
+import {colors, sizes} from 'theme';
+import {LookupNotice} from './LookupNotice';
+import type {LocationLookup} from './useLocationLookup';
+
+export {getViewport} from './getViewport';
+export {useLocationLookup} from './useLocationLookup';
+
+interface LocationFieldProps {
+  location: SearchLocation | null;
+  lookup: LocationLookup;
+}
+
+function getLocationName(location: SearchLocation, t: Translate): string {
+  switch (location.source) {
+    case 'postcode':
+      return location.label;
+    case 'country':
+      return t(`common.countries.${location.country}`);
+    default:
+      return t(`venues.location.${location.source}`);
+  }
+}
+
+function LocateButton({lookup}: {lookup: LocationLookup}) {
+  const {t} = useTranslation();
+  return lookup.isLocating ? (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={colors.alert}
+      style={styles.spinner}
+    />
+  ) : (
+    <IconButton
+      testID="locate"
+      icon="crosshairs-gps"
+      color="alert"
+      label={t('venues.location.useGps')}
+      onPress={lookup.locateDevice}
+    />
+  );
+}
+
+/** The postcode field with its GPS button. It shows the name of `location` until focused. */
+export function LocationField({
+  location,
+  lookup,
+}: LocationFieldProps): ReactElement {
+  const {t} = useTranslation();
+  const {draft, setDraft} = lookup;
+  return (
+    <>
+      <TextField
+        ref={lookup.inputRef}
+        testID="postcode"
+        label={t('venues.location.label')}
+        hideLabel
+        icon="magnify"
+        placeholder={t('venues.location.placeholder')}
+        autoCapitalize="characters"
+        autoComplete="postal-code"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={draft ?? (location ? getLocationName(location, t) : '')}
+        onChangeText={setDraft}
+        onFocus={() => setDraft(text => text ?? '')}
+        onBlur={() => setDraft(text => text || null)}
+        onSubmitEditing={lookup.submitPostcode}
+        trailing={
+          <>
+            {draft ? (
+              <IconButton
+                testID="search-postcode"
+                icon="arrow-right"
+                label={t('venues.location.search')}
+                onPress={lookup.submitPostcode}
+              />
+            ) : null}
+            <LocateButton lookup={lookup} />
+          </>
+        }
+      />
+      <LookupNotice lookup={lookup} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({spinner: {width: sizes.touchTarget}});
