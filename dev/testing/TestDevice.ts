@@ -90,6 +90,12 @@ export class TestDevice {
     return TestDevice.launch(services);
   }
 
+  /** Lets the app attempt its writes, and launches it again. */
+  async restart(): Promise<TestDevice> {
+    await this.accounts.flush();
+    return this.killAndRelaunch();
+  }
+
   close(): Promise<void> {
     TestDevice.runningDevices.delete(this);
     return this.accounts.close();

@@ -44,5 +44,8 @@ export function createStore(
         immutableCheck: false,
         serializableCheck: false,
       }).concat(baseApi.middleware),
+    // The default waits for an animation frame, which stops in the background.
+    enhancers: getDefaultEnhancers =>
+      getDefaultEnhancers({autoBatch: {type: 'tick'}}),
   });
 }
