@@ -63,6 +63,7 @@ export const venues: typeof english = {
   page: {
     title: 'Clubseite',
     playedHere: 'Hier gespielt',
+    playedHereOffer: 'Bestätige den Club für andere',
     playedHereThanks:
       'Danke. Andere sehen jetzt, dass es diesen Club noch gibt.',
     call: '%{phone} anrufen',
@@ -99,16 +100,18 @@ export const venues: typeof english = {
     addressPlaceholder: 'Straße und Ort',
     country: 'Land',
     pin: 'Markierung auf der Karte',
-    pinHint: 'Tippe auf der Karte auf den Club.',
+    pinHint: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
     pinSetHint: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
     tables: 'Snookertische (optional)',
+    tablesPlaceholder: 'Wie viele?',
     phone: 'Telefon (optional)',
+    phonePlaceholder: 'Zum Reservieren',
     save: 'Club speichern',
     saved: 'Club gespeichert.',
     errors: {
       name: 'Gib den Namen des Clubs ein, mit höchstens %{count} Zeichen.',
       address: 'Die Adresse darf höchstens %{count} Zeichen haben.',
-      position: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
+      pinMissing: 'Die Markierung auf der Karte fehlt noch.',
       tables: 'Gib eine ganze Zahl von 1 bis %{count} ein.',
       phone: 'Gib eine Telefonnummer wie 030 23125 123 ein.',
     },

@@ -1,7 +1,82 @@
 import type {ReactElement} from 'react';
+import {Controller} from 'react-hook-form';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {ChipGroup} from 'components/ChipGroup';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
+import {VenueDetailField} from 'components/VenueDetailField';
+import {COUNTRIES} from 'domain/geography/types';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'navigation/routes';
+import {DuplicateSheet} from './DuplicateSheet';
+import {PinField} from './PinField';
+import {useVenueFormViewModel} from './useVenueFormViewModel';
 
-export function VenueFormScene(): ReactElement {
-  return <Screen header={<Header title="VenueForm" />} />;
+export function VenueFormScene(props: SceneProps<'VenueForm'>): ReactElement {
+  const {t} = useTranslation();
+  const viewModel = useVenueFormViewModel(props);
+  const {control, isEditing, submitError} = viewModel;
+  const countryOptions = COUNTRIES.map(value => ({
+    value,
+    label: t(`common.countries.${value}`),
+    testID: `country-${value}`,
+  }));
+
+  return (
+    <Screen
+      testID="venue-form"
+      header={
+        <Header title={t(isEditing ? 'venues.form.editTitle' : 'venues.add')} />
+      }
+      footer={
+        <>
+          {submitError && (
+            <Banner testID="submit-error" tone="error" message={submitError} />
+          )}
+          <Button
+            testID="save-venue"
+            variant="primary"
+            icon="check"
+            label={t('venues.form.save')}
+            loading={viewModel.isSubmitting}
+            onPress={viewModel.submit}
+          />
+        </>
+      }>
+      <VenueDetailField control={control} name="name" />
+      <Controller
+        control={control}
+        name="position"
+        render={({field, fieldState}) => (
+          <PinField
+            initialViewport={viewModel.initialViewport}
+            position={field.value}
+            isInvalid={fieldState.invalid}
+            onChange={position => {
+              field.onChange(position);
+              viewModel.suggestCountry(position);
+            }}
+          />
+        )}
+      />
+      <VenueDetailField control={control} name="address" />
+      <Controller
+        control={control}
+        name="country"
+        render={({field}) => (
+          <ChipGroup
+            label={t('venues.form.country')}
+            layout="grid"
+            options={countryOptions}
+            value={field.value}
+            onChange={viewModel.selectCountry}
+          />
+        )}
+      />
+      <VenueDetailField control={control} name="tables" />
+      <VenueDetailField control={control} name="phone" />
+      <DuplicateSheet viewModel={viewModel} />
+    </Screen>
+  );
 }

@@ -1,7 +1,25 @@
 import type {ReactElement} from 'react';
-import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
+import {SignedOutState} from 'components/SignedOutState';
+import {TabHeader} from 'components/TabHeader';
+import {useSession} from 'data/session';
+import {useTranslation} from 'i18n';
+import {VenueDirectory} from './VenueDirectory';
 
 export function VenuesScene(): ReactElement {
-  return <Screen header={<Header title="Venues" />} />;
+  const {t} = useTranslation();
+  const {status} = useSession();
+
+  if (status === 'signedIn') {
+    return <VenueDirectory />;
+  }
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.venues')} />}>
+      <SignedOutState
+        illustration="venue"
+        title={t('venues.signedOut.title')}
+        message={t('venues.signedOut.message')}
+      />
+    </Screen>
+  );
 }

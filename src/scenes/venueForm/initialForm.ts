@@ -1,0 +1,59 @@
+import {getViewport} from 'components/LocationField';
+import {api} from 'data/api';
+import {selectSearchArea} from 'data/redux/searchArea';
+import type {RootState} from 'data/redux/store';
+import {selectCachedVenue} from 'data/redux/venueCache';
+import type {VenueFormValues} from 'domain/venue/venueSchema';
+import type {RootStackParamList} from 'navigation/routes';
+import type {MapViewport} from 'services/components';
+
+/** Individual buildings are distinguishable at this map radius. */
+export const PIN_RADIUS_KM = 0.4;
+
+interface InitialForm {
+  values: VenueFormValues;
+  viewport: MapViewport;
+}
+
+export function getInitialForm(
+  state: RootState,
+  params: RootStackParamList['VenueForm'],
+): InitialForm {
+  if ('center' in params) {
+    const {location} = selectSearchArea(state);
+    return {
+      values: {
+        name: '',
+        address: '',
+        country: params.country,
+        position: null,
+        tables: '',
+        phone: '',
+      },
+      viewport: getViewport(
+        location ?? {source: 'country', ...params},
+        PIN_RADIUS_KM,
+      ),
+    };
+  }
+  const venue =
+    selectCachedVenue(state, params.venueId) ??
+    api.endpoints.getVenue.select({id: params.venueId})(state).data;
+  if (!venue) {
+    throw new Error(
+      `Venue ${params.venueId} must be loaded before it is edited.`,
+    );
+  }
+  const {name, address, country, lat, lng, tables = '', phone = ''} = venue;
+  return {
+    values: {
+      name,
+      address,
+      country,
+      position: {lat, lng},
+      tables: String(tables),
+      phone,
+    },
+    viewport: {center: {lat, lng}, radiusKm: PIN_RADIUS_KM},
+  };
+}

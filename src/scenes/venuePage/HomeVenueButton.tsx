@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {IconButton} from 'components/IconButton';
+import {useToast} from 'components/Toast';
+import {useUpdateMeMutation} from 'data/api';
+import {useSession} from 'data/session';
+import {useTranslation} from 'i18n';
+import {getErrorMessage} from 'i18n/errors';
+import {styles} from './styles';
+
+export function HomeVenueButton({
+  venueId,
+}: {
+  venueId: string;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const {user} = useSession();
+  const showToast = useToast();
+  const [updateProfile, {isLoading}] = useUpdateMeMutation();
+
+  if (!user?.displayName || !user.country || !user.skill) {
+    return null;
+  }
+  const {displayName, country, skill, openToPlay} = user;
+  const isHomeVenue = user.homeVenueId === venueId;
+
+  async function toggleHomeVenue(): Promise<void> {
+    const homeVenueId = isHomeVenue ? null : venueId;
+    const {error} = await updateProfile({
+      profileInput: {displayName, country, skill, openToPlay, homeVenueId},
+    });
+    if (error) {
+      showToast(getErrorMessage(error, t), 'error');
+    } else {
+      showToast(
+        t(isHomeVenue ? 'venues.page.homeCleared' : 'venues.page.homeSet'),
+        'success',
+      );
+    }
+  }
+
+  return (
+    <IconButton
+      testID="home-venue"
+      variant="raised"
+      icon="home-heart"
+      color={isHomeVenue ? 'gold' : 'text'}
+      label={t(isHomeVenue ? 'venues.page.clearHome' : 'venues.page.setHome')}
+      disabled={isLoading}
+      onPress={toggleHomeVenue}
+      style={isHomeVenue && styles.selectedHome}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
+import {api, toApiError, useGetVenueQuery, type Venue} from 'data/api';
+import {selectIsOnline} from 'data/redux/device';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {selectSearchArea} from 'data/redux/searchArea';
+import {selectCachedVenue} from 'data/redux/venueCache';
+import {getDistanceKm} from 'domain/geography/distance';
+import {useTranslation} from 'i18n';
+import type {MenuAction} from 'services/components';
+
+interface VenuePageViewModel {
+  venue: Venue | undefined;
+  /** From the search location, if there is one. */
+  distanceKm: number | undefined;
+  isOffline: boolean;
+  isRemoved: boolean;
+  hasFailed: boolean;
+  isRefreshing: boolean;
+  refresh: () => void;
+  menuActions: MenuAction[];
+}
+
+export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const isOnline = useAppSelector(selectIsOnline);
+  const {location} = useAppSelector(selectSearchArea);
+  const query = useGetVenueQuery({id: venueId});
+  // The cache also receives each mutation's response, so it is never older than the query.
+  const venue =
+    useAppSelector(state => selectCachedVenue(state, venueId)) ??
+    query.currentData;
+  const errorCode = query.error && toApiError(query.error).code;
+
+  function reloadPage(): Promise<unknown> {
+    dispatch(api.util.invalidateTags(['Invites', 'Players']));
+    return query.refetch();
+  }
+
+  const editAction: MenuAction = {
+    id: 'edit',
+    title: t('venues.form.editTitle'),
+    onPress: () => navigation.navigate('VenueForm', {venueId}),
+  };
+
+  return {
+    venue,
+    distanceKm:
+      venue && location ? getDistanceKm(location.center, venue) : undefined,
+    isOffline: !isOnline || errorCode === 'network_error',
+    isRemoved: errorCode === 'not_found',
+    hasFailed: query.isError,
+    ...usePullToRefresh(reloadPage),
+    menuActions: venue?.canEdit ? [editAction] : [],
+  };
+}
