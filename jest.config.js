@@ -29,6 +29,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/dev/testing/mockNativeModules.ts',
   ],
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/configureTestingLibrary.ts'],
   moduleNameMapper: {'^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src'},
   transform: {'\\.mjs$': 'babel-jest'},
   transformIgnorePatterns: [

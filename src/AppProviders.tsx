@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import {ConfirmDialogProvider} from 'components/ConfirmDialog';
 import {ErrorBoundary} from 'components/ErrorBoundary';
+import {StorageNotice} from 'components/StorageNotice';
 import {ToastProvider} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
 import {LanguageProvider} from 'i18n/LanguageProvider';
@@ -39,7 +40,9 @@ export function AppProviders({
             <LanguageProvider>
               <ErrorBoundary>
                 <NavigationProvider>
-                  <OverlayProviders>{children}</OverlayProviders>
+                  <OverlayProviders>
+                    <StorageNotice>{children}</StorageNotice>
+                  </OverlayProviders>
                 </NavigationProvider>
               </ErrorBoundary>
             </LanguageProvider>

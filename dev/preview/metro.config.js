@@ -45,7 +45,7 @@ function enhanceMiddleware(metroMiddleware) {
 
 module.exports = mergeConfig(appConfig, {
   resolver: {platforms: ['web'], resolveRequest},
-  server: {port: 8082, enhanceMiddleware},
+  server: {enhanceMiddleware},
   // React Native's start-up module needs a native runtime.
   serializer: {getModulesRunBeforeMainModule: () => []},
 });

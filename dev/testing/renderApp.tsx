@@ -15,7 +15,6 @@ import {navigationRef} from 'navigation/navigationRef';
 import {RootNavigator} from 'navigation/RootNavigator';
 import type {RootStackParamList} from 'navigation/routes';
 import {AppProviders} from '../../src/AppProviders';
-import './configureTestingLibrary';
 import {createFakeServices, type FakeServices} from './fakeServices';
 
 interface RenderOptions {

@@ -34,7 +34,7 @@ export type RootStackParamList = {
   BreakForm: {breakId: string} | undefined;
   HeadToHead: {opponentKey: string};
   VenuePage: {venueId: string};
-  VenueForm: {venueId: string} | {centre: Coordinates; country: Country};
+  VenueForm: {venueId: string} | {center: Coordinates; country: Country};
   PlayerPage: {playerId: string};
   InviteForm: {recipient: PlayerReference} | {venue: VenueReference};
   Thread: {playerId: string};

@@ -73,6 +73,7 @@ export const shadows = {
   primary: '0 0 20px rgba(255, 43, 20, 0.38)',
   gold: '0 0 18px rgba(241, 212, 141, 0.5)',
   ball: '0 3px 6px rgba(0, 0, 0, 0.45)',
+  cloth: '0 0 36px rgba(20, 107, 62, 0.45)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.7)',
 } as const;
 

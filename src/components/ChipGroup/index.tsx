@@ -27,7 +27,7 @@ interface ChipGroupProps<Value> {
 }
 
 /** A single choice among a few options. */
-export function ChipGroup<Value>({
+export function ChipGroup<const Value>({
   label,
   hideLabel = false,
   options,

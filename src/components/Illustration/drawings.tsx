@@ -1,14 +1,13 @@
 import type {ReactElement} from 'react';
 import {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
-import type {BallValue} from 'domain/scoring/types';
 import {colors, gradients} from 'theme';
+import type {BallPosition} from './PositionedBalls';
 
 export const CANVAS = {width: 200, height: 124};
 
 interface Drawing {
   shapes: ReactElement;
-  /** Balls drawn over `shapes`, each centred on `x` and `y`. */
-  balls: Array<{value: BallValue | 'cue'; x: number; y: number; size: number}>;
+  balls: BallPosition[];
 }
 
 const OUTLINE = {fill: colors.raised, stroke: colors.track, strokeWidth: 1.5};

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Svg from 'react-native-svg';
-import {Ball} from 'components/Ball';
 import {CANVAS, drawings} from './drawings';
+import {PositionedBalls} from './PositionedBalls';
 import {Rack} from './Rack';
 
 export type IllustrationName = 'rack' | keyof typeof drawings;
@@ -15,15 +15,7 @@ export function Illustration({name}: {name: IllustrationName}): ReactElement {
   return (
     <View aria-hidden style={CANVAS}>
       <Svg {...CANVAS}>{shapes}</Svg>
-      {balls.map(({value, x, y, size}) => (
-        <View
-          key={value}
-          style={[styles.ball, {left: x - size / 2, top: y - size / 2}]}>
-          <Ball value={value} size={size} />
-        </View>
-      ))}
+      <PositionedBalls balls={balls} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({ball: {position: 'absolute'}});

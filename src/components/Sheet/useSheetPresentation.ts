@@ -1,6 +1,7 @@
 import type {BottomSheetModal} from '@gorhom/bottom-sheet';
 import {useEffect, useRef, useState, type RefObject} from 'react';
-import {BackHandler, Keyboard, Platform} from 'react-native';
+import {Keyboard} from 'react-native';
+import {useAndroidBack} from 'navigation/useAndroidBack';
 
 interface SheetPresentation {
   modalRef: RefObject<BottomSheetModal | null>;
@@ -32,19 +33,7 @@ export function useSheetPresentation(
     }
   }, [visible]);
 
-  useEffect(() => {
-    if (!visible || Platform.OS !== 'android') {
-      return;
-    }
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        onClose();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [visible, onClose]);
+  useAndroidBack(visible, onClose);
 
   function handleDismiss() {
     if (isPresented.current) {

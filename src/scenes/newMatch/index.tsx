@@ -1,7 +1,57 @@
 import type {ReactElement} from 'react';
+import {useController} from 'react-hook-form';
+import {Button} from 'components/Button';
+import {FormTextField} from 'components/FormTextField';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
+import {TextField} from 'components/TextField';
+import {useTranslation} from 'i18n';
+import {getNameErrorMessage} from 'i18n/nameErrors';
+import type {SceneProps} from 'navigation/routes';
+import {FormatFields} from './fields/FormatFields';
+import {OptionFields} from './fields/OptionFields';
+import {useNewMatchViewModel} from './useNewMatchViewModel';
 
-export function NewMatchScene(): ReactElement {
-  return <Screen header={<Header title="NewMatch" />} />;
+export function NewMatchScene(props: SceneProps<'NewMatch'>): ReactElement {
+  const {t} = useTranslation();
+  const {control, errors, needsOwnerName, playerNames, submitForm} =
+    useNewMatchViewModel(props);
+  const opponent = useController({control, name: 'opponent'}).field;
+
+  return (
+    <Screen
+      header={<Header title={t('play.newMatch')} />}
+      footer={
+        <Button
+          testID="start-match"
+          variant="primary"
+          icon="play"
+          label={t('play.setup.start')}
+          onPress={submitForm}
+        />
+      }>
+      {needsOwnerName && (
+        <FormTextField
+          testID="owner-name"
+          control={control}
+          name="ownerName"
+          label={t('play.setup.ownerName')}
+          placeholder={t('play.setup.ownerNamePlaceholder')}
+          error={getNameErrorMessage(errors.ownerName, t)}
+          autoCapitalize="words"
+          autoComplete="given-name"
+          autoCorrect={false}
+        />
+      )}
+      <TextField
+        testID="opponent-name"
+        label={t('play.setup.opponent')}
+        value={opponent.value.name}
+        onChangeText={name => opponent.onChange({name, userId: null})}
+        error={getNameErrorMessage(errors.opponent?.name, t)}
+      />
+      <FormatFields control={control} playerNames={playerNames} />
+      <OptionFields control={control} playerNames={playerNames} />
+    </Screen>
+  );
 }

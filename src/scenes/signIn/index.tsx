@@ -1,7 +1,13 @@
 import type {ReactElement} from 'react';
-import {Header} from 'components/Header';
-import {Screen} from 'components/Screen';
+import {CodeStep} from './code/CodeStep';
+import {EmailStep} from './email/EmailStep';
+import {useSignInViewModel} from './useSignInViewModel';
 
 export function SignInScene(): ReactElement {
-  return <Screen header={<Header title="SignIn" />} />;
+  const viewModel = useSignInViewModel();
+  return viewModel.resendAt === null ? (
+    <EmailStep viewModel={viewModel} />
+  ) : (
+    <CodeStep viewModel={viewModel} resendAt={viewModel.resendAt} />
+  );
 }

@@ -1,0 +1,99 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useConfirm} from 'components/ConfirmDialog';
+import {
+  selectActiveMatch,
+  startMatch,
+  type NewMatch,
+} from 'data/redux/activeMatch';
+import {useAppStore} from 'data/redux/hooks';
+import {saveMatch} from 'data/redux/record';
+import {selectSettings} from 'data/redux/settings';
+import {createSavedMatch} from 'domain/record/savedMatch';
+import type {ActiveMatch, MatchHeader} from 'domain/record/types';
+import {getOtherPlayer, hasShots, replayMatch} from 'domain/scoring';
+import {useTranslation} from 'i18n';
+import {useOwnerName} from './useOwnerName';
+
+interface MatchStarter {
+  /** Resolves to false if the user keeps the match in progress instead. */
+  tryStartMatch: (newMatch: NewMatch) => Promise<boolean>;
+  /** Repeats the set-up of `previous` with the other breaker, and opens the scoreboard. */
+  startRematch: (previous: MatchHeader) => Promise<void>;
+}
+
+/** Starts matches. A match in progress is replaced only after a question, and its shots are saved. */
+export function useStartMatch(): MatchStarter {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const confirm = useConfirm();
+  const ownerName = useOwnerName();
+  const isStarting = useRef(false);
+
+  async function tryCloseMatch(match: ActiveMatch): Promise<boolean> {
+    const title = t('play.replace.title');
+    const values = {name: match.opponentName};
+    if (!hasShots(match.frameShots)) {
+      return confirm({
+        title,
+        message: t('play.replace.unplayed', values),
+        confirmLabel: t('play.replace.start'),
+      });
+    }
+
+    const isDecided = replayMatch(match, match.frameShots).winner !== null;
+    const isConfirmed = await confirm({
+      title,
+      message: t(
+        isDecided ? 'play.replace.decided' : 'play.replace.unfinished',
+        values,
+      ),
+      confirmLabel: t('play.replace.saveAndStart'),
+    });
+    if (isConfirmed) {
+      const status = isDecided ? 'finished' : 'abandoned';
+      await store.dispatch(
+        saveMatch(createSavedMatch(match, status, new Date().toISOString())),
+      );
+    }
+    return isConfirmed;
+  }
+
+  async function tryStartMatch(newMatch: NewMatch): Promise<boolean> {
+    // A second tap can arrive during the save, or the transition to the scoreboard.
+    if (isStarting.current || !navigation.isFocused()) {
+      return false;
+    }
+    isStarting.current = true;
+    const currentMatch = selectActiveMatch(store.getState());
+    const canStart =
+      currentMatch === null || (await tryCloseMatch(currentMatch));
+    if (canStart) {
+      store.dispatch(startMatch(newMatch));
+    }
+    isStarting.current = false;
+    return canStart;
+  }
+
+  async function startRematch(previous: MatchHeader): Promise<void> {
+    const isStarted = await tryStartMatch({
+      ownerName: ownerName || previous.ownerName,
+      opponentName: previous.opponentName,
+      opponentUserId: previous.opponentUserId,
+      venueId: previous.venueId,
+      venueName: previous.venueName,
+      bestOf: previous.bestOf,
+      redsStart: previous.redsStart,
+      firstBreaker: getOtherPlayer(previous.firstBreaker),
+      handicapPlayer: previous.handicapPlayer,
+      handicapPoints: previous.handicapPoints,
+      voiceEnabled: selectSettings(store.getState()).voiceEnabled,
+    });
+    if (isStarted) {
+      navigation.navigate('Scoreboard');
+    }
+  }
+
+  return {tryStartMatch, startRematch};
+}

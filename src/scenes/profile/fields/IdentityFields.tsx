@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {
+  useController,
+  useFormState,
+  useWatch,
+  type Control,
+} from 'react-hook-form';
+import {Avatar} from 'components/Avatar';
+import {Card} from 'components/Card';
+import {ChipGroup} from 'components/ChipGroup';
+import {FormTextField} from 'components/FormTextField';
+import {Text} from 'components/Text';
+import {COUNTRIES} from 'domain/geography/types';
+import {useTranslation} from 'i18n';
+import {getNameErrorMessage} from 'i18n/nameErrors';
+import {SKILLS, type ProfileFormValues} from '../profileForm';
+import {styles} from '../styles';
+
+export function IdentityFields({
+  control,
+}: {
+  control: Control<ProfileFormValues>;
+}): ReactElement {
+  const {t} = useTranslation();
+  const {errors} = useFormState({control});
+  const displayName = useWatch({control, name: 'displayName'});
+  const country = useController({control, name: 'country'}).field;
+  const skill = useController({control, name: 'skill'}).field;
+
+  return (
+    <>
+      <Card style={styles.introduction}>
+        <Avatar name={displayName} size={52} />
+        <Text
+          variant="caption"
+          color="textMuted"
+          style={styles.introductionText}>
+          {t('account.profile.visibility')}
+        </Text>
+      </Card>
+      <FormTextField
+        testID="display-name"
+        control={control}
+        name="displayName"
+        label={t('account.profile.displayName')}
+        placeholder={t('play.setup.ownerNamePlaceholder')}
+        error={getNameErrorMessage(errors.displayName, t)}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+      />
+      <ChipGroup
+        layout="grid"
+        label={t('account.profile.country')}
+        options={COUNTRIES.map(value => ({
+          value,
+          label: t(`common.countries.${value}`),
+          testID: `country-${value}`,
+        }))}
+        value={country.value}
+        onChange={country.onChange}
+      />
+      <ChipGroup
+        label={t('account.profile.skill')}
+        options={SKILLS.map(value => ({
+          value,
+          label: t(`common.skills.${value}`),
+          testID: `skill-${value}`,
+        }))}
+        value={skill.value}
+        onChange={skill.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {useConfirm} from 'components/ConfirmDialog';
+import {useToast} from 'components/Toast';
+import {useAppSelector} from 'data/redux/hooks';
+import {useSession} from 'data/session';
+import {selectPendingCount} from 'data/sync';
+import {useTranslation} from 'i18n';
+import {getErrorMessage} from 'i18n/errors';
+import {styles} from '../styles';
+
+export function SessionSection(): ReactElement | null {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const {user, signOut, deleteAccount} = useSession();
+  const pendingCount = useAppSelector(selectPendingCount);
+  const [isDeleting, setIsDeleting] = useState(false);
+
+  async function confirmSignOut() {
+    const isConfirmed = await confirm({
+      title: t('account.signOut.title'),
+      message:
+        pendingCount > 0
+          ? t('account.signOut.pendingMessage', {count: pendingCount})
+          : t('account.signOut.message'),
+      confirmLabel: t('account.signOut.action'),
+    });
+    if (isConfirmed) {
+      await signOut();
+    }
+  }
+
+  async function confirmDeletion() {
+    const isConfirmed = await confirm({
+      title: t('account.deletion.title'),
+      message: t('account.deletion.message'),
+      confirmLabel: t('account.deletion.action'),
+      destructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    setIsDeleting(true);
+    try {
+      await deleteAccount();
+    } catch (error) {
+      setIsDeleting(false);
+      showToast(
+        t('account.deletion.failed', {reason: getErrorMessage(error, t)}),
+        'error',
+      );
+    }
+  }
+
+  if (!user) {
+    return null;
+  }
+  return (
+    <View style={styles.sessionActions}>
+      <Button
+        testID="sign-out"
+        icon="logout"
+        label={t('account.signOut.action')}
+        disabled={isDeleting}
+        onPress={confirmSignOut}
+      />
+      <Button
+        testID="delete-account"
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('account.deletion.action')}
+        loading={isDeleting}
+        onPress={confirmDeletion}
+      />
+    </View>
+  );
+}
