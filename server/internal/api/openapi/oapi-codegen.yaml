@@ -1,0 +1,13 @@
+package: openapi
+output: openapi.gen.go
+generate:
+  models: true
+  gin-server: true
+  strict-server: true
+compatibility:
+  always-prefix-enum-values: true
+output-options:
+  name-normalizer: ToCamelCaseWithInitialisms
+  nullable-type: true
+  overlay:
+    path: overlay.yaml

@@ -1,0 +1,4 @@
+package api
+
+// VenueHandler serves the /venues operations.
+type VenueHandler struct{}
