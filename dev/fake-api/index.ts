@@ -21,6 +21,7 @@ export type Route = `${string} /${string}`;
 
 export interface ReceivedRequest {
   route: Route;
+  headers: Request['headers'];
   query: Request['query'];
   body: unknown;
 }
@@ -126,11 +127,11 @@ export class FakeApi {
   }
 
   private readonly applyTestControls: RequestHandler = async (
-    {method, path, query, body},
+    {method, path, headers, query, body},
     response,
     next,
   ) => {
-    const request = {route: `${method} ${path}` as Route, query, body};
+    const request = {route: `${method} ${path}` as Route, headers, query, body};
     this.requests.push(request);
 
     const sendJson = response.json.bind(response);

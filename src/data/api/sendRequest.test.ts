@@ -1,3 +1,4 @@
+import {updateSettings} from 'data/redux/settings';
 import {selectSessionStatus} from 'data/session';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 import {TestDevice} from '../../../dev/testing/TestDevice';
@@ -18,6 +19,23 @@ function getMe() {
 test('a request carries the session token', async () => {
   await expect(getMe()).resolves.toMatchObject({email: 'alex@example.com'});
 });
+
+test.each([
+  ['system', 'fr,en'],
+  ['de', 'de'],
+] as const)(
+  'the language setting %s sends Accept-Language %s',
+  async (language, expected) => {
+    device.services.locale.languageCodes = ['fr', 'en'];
+    device.dispatch(updateSettings({language}));
+
+    await getMe();
+
+    expect(api.listRequests('GET /me')).toMatchObject([
+      {headers: {'accept-language': expected}},
+    ]);
+  },
+);
 
 test('a refusal has the status and the error body', async () => {
   api.stubError('GET /me', 429, 'too_many_attempts', {retryAfterSeconds: 30});

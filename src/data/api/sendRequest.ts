@@ -1,5 +1,6 @@
 import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import axios, {isAxiosError} from 'axios';
+import type {Settings} from 'data/redux/settings/slice';
 import {sessionExpired} from 'data/session/actions';
 import type {SessionState} from 'data/session/types';
 import type {Services} from 'services/types';
@@ -19,12 +20,27 @@ export interface ApiRequest {
 }
 
 // `RootState` is inferred from the API's reducer, so naming it here is circular.
+interface RequestState {
+  session: SessionState;
+  settings: {values: Settings};
+}
+
 type RequestThunk<Body> = ThunkAction<
   Promise<Body>,
-  {session: SessionState},
+  RequestState,
   {services: Services},
   UnknownAction
 >;
+
+function createHeaders({session, settings}: RequestState, {locale}: Services) {
+  const {language} = settings.values;
+  return {
+    // The server writes the sign-in mail in this language.
+    'Accept-Language':
+      language === 'system' ? locale.getLanguageCodes().join(',') : language,
+    Authorization: session.token ? `Bearer ${session.token}` : undefined,
+  };
+}
 
 function convertAxiosError(error: unknown): ApiError {
   const message = String(error);
@@ -43,7 +59,6 @@ function convertAxiosError(error: unknown): ApiError {
  */
 export function sendRequest<Body>(request: ApiRequest): RequestThunk<Body> {
   return async (dispatch, getState, {services}) => {
-    const {token} = getState().session;
     try {
       const response = await axios.request<Body>({
         baseURL: services.config.apiUrl,
@@ -51,7 +66,7 @@ export function sendRequest<Body>(request: ApiRequest): RequestThunk<Body> {
         method: request.method,
         data: request.body,
         params: request.params,
-        headers: token === null ? {} : {Authorization: `Bearer ${token}`},
+        headers: createHeaders(getState(), services),
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
         signal: request.signal,
       });
