@@ -4,14 +4,7 @@ import {Icon} from 'components/Icon';
 import {Touchable, type TouchableProps} from 'components/Touchable';
 import {useTranslation, type Translate} from 'i18n';
 import {sizes, type ColorName} from 'theme';
-
-/** A break of the active match that can be marked notable. */
-export interface MarkableBreak {
-  playerName: string;
-  points: number;
-  isNotable: boolean;
-  onToggle: () => void;
-}
+import type {MarkableBreak} from './useMarkableBreak';
 
 export function formatNotableLabel(
   {playerName, points, isNotable}: MarkableBreak,

@@ -1,13 +1,10 @@
 import {useMemo, useState} from 'react';
-import type {MarkableBreak} from 'components/NotableToggle';
 import {useToast} from 'components/Toast';
-import {correctShot, toggleNotableBreak} from 'data/redux/activeMatch';
+import {correctShot} from 'data/redux/activeMatch';
 import {useAppDispatch} from 'data/redux/hooks';
 import type {ActiveMatch} from 'domain/record/types';
 import {
   getPlayerNames,
-  getVisitBreak,
-  isBreakNotable,
   listCorrectionOptions,
   type CorrectableShot,
   type CorrectionRefusal,
@@ -17,11 +14,7 @@ import {
 } from 'domain/scoring';
 import {useTranslation, type Translate} from 'i18n';
 import {formatShotLabel} from 'i18n/shotLabel';
-import {
-  listHistoryItems,
-  type HistoryItem,
-  type VisitItem,
-} from './historyItems';
+import {listHistoryItems, type HistoryItem} from './historyItems';
 
 export interface CorrectionDraft {
   location: ShotLocation;
@@ -31,12 +24,12 @@ export interface CorrectionDraft {
 }
 
 export interface FrameHistoryViewModel {
+  match: ActiveMatch;
   items: HistoryItem[];
   names: PerPlayer<string>;
   /** Outlives `isCorrectionOpen`, so that the sheet keeps its content while it closes. */
   correction: CorrectionDraft | null;
   isCorrectionOpen: boolean;
-  getMarkableBreak(item: VisitItem): MarkableBreak | null;
   isCorrectable(location: ShotLocation): boolean;
   openCorrection(location: ShotLocation, shot: CorrectableShot): void;
   submitCorrection(draft: CorrectionDraft, replacement: CorrectableShot): void;
@@ -80,21 +73,11 @@ export function useFrameHistoryViewModel(
     listCorrectionOptions(match, match.frameShots, location);
 
   return {
+    match,
     items,
     names,
     correction,
     isCorrectionOpen,
-    getMarkableBreak: ({frameNumber, visit}) => {
-      const matchBreak = getVisitBreak(frameNumber, visit);
-      return (
-        matchBreak && {
-          playerName: names[matchBreak.player],
-          points: matchBreak.points,
-          isNotable: isBreakNotable(match.notableMarks, matchBreak),
-          onToggle: () => dispatch(toggleNotableBreak(matchBreak)),
-        }
-      );
-    },
     isCorrectable: location => listOptions(location).length > 0,
     openCorrection: (location, shot) => {
       setCorrection({location, shot, options: listOptions(location)});

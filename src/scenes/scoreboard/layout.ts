@@ -21,7 +21,7 @@ export const BALL_GAP = 10;
 const DENSE_ROW_GAP = 6;
 const COMPACT_BALL_SIZE = 48;
 const MAX_BALL_SIZE = 84;
-const PAD_PADDING = {horizontal: 18, vertical: 13};
+const PAD_PADDING = {horizontal: 18, vertical: 12};
 const MIN_PAD_HEIGHT = 2 * (COMPACT_BALL_SIZE + spacing.sm) + BALL_GAP;
 /** The ball pad's share of the height that it divides with the player panels. */
 const PAD_HEIGHT_SHARE = 0.44;

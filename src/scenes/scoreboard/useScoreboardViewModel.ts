@@ -1,20 +1,21 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useState} from 'react';
 import {useConfirm} from 'components/ConfirmDialog';
-import type {MarkableBreak} from 'components/NotableToggle';
+import {
+  useMarkableBreak,
+  type MarkableBreak,
+} from 'components/NotableToggle/useMarkableBreak';
 import {
   recordShot,
   selectCanUndo,
   setVoiceEnabled,
   startNextFrame,
-  toggleNotableBreak,
   undoShot,
 } from 'data/redux/activeMatch';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import type {ActiveMatch} from 'domain/record/types';
 import {
   getPlayerNames,
-  isBreakNotable,
   isShotLegal,
   listBreaks,
   type Frame,
@@ -89,8 +90,8 @@ export function useScoreboardViewModel(
   useKeepAwakeWhileFocused();
 
   const frame = matchState.currentFrame;
-  const names = getPlayerNames(match);
   const latestBreak = listBreaks(frame).pop() ?? null;
+  const markableBreak = useMarkableBreak(match, latestBreak);
 
   function openSummary() {
     navigation.navigate('MatchSummary');
@@ -123,13 +124,8 @@ export function useScoreboardViewModel(
     match,
     matchState,
     frame,
-    names,
-    latestBreak: latestBreak && {
-      playerName: names[latestBreak.player],
-      points: latestBreak.points,
-      isNotable: isBreakNotable(match.notableMarks, latestBreak),
-      onToggle: () => dispatch(toggleNotableBreak(latestBreak)),
-    },
+    names: getPlayerNames(match),
+    latestBreak: markableBreak,
     breakBallCounts:
       latestBreak && !latestBreak.isFinished ? latestBreak.ballCounts : null,
     newPersonalBest,

@@ -3,8 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {ListGroupItem} from 'components/ListGroup';
 import {NotableToggle} from 'components/NotableToggle';
+import {useMarkableBreak} from 'components/NotableToggle/useMarkableBreak';
 import {Text} from 'components/Text';
-import {formatScore} from 'domain/scoring';
+import {formatScore, getVisitBreak} from 'domain/scoring';
 import {sizes, spacing} from 'theme';
 import type {VisitItem} from '../historyItems';
 import type {FrameHistoryViewModel} from '../useFrameHistoryViewModel';
@@ -20,7 +21,10 @@ export function VisitRow({
   viewModel: FrameHistoryViewModel;
 }): ReactElement {
   const name = viewModel.names[item.visit.player];
-  const markableBreak = viewModel.getMarkableBreak(item);
+  const markableBreak = useMarkableBreak(
+    viewModel.match,
+    getVisitBreak(item.frameNumber, item.visit),
+  );
   return (
     <ListGroupItem index={item.rowIndex} count={item.rowCount}>
       <View testID={`visit-${item.key}`} style={styles.visit}>

@@ -1,0 +1,47 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
+import {setActiveMatch} from 'data/redux/activeMatch';
+import type {ActiveMatch} from 'domain/record/types';
+import {renderApp, type RenderedApp} from './renderApp';
+import {listControlTestIds} from './shotControls';
+import {buildActiveMatch} from './shotNotation';
+
+/** Renders the app on the Scoreboard of Alex against Jo, after the shots in `notation`. */
+export async function renderScoreboard(
+  notation = '',
+  overrides: Partial<ActiveMatch> = {},
+): Promise<RenderedApp> {
+  resizeWindow(390, 844);
+  const app = await renderApp();
+  await app.dispatch(setActiveMatch(buildActiveMatch(notation, overrides)));
+  await app.navigate('Scoreboard');
+  return app;
+}
+
+export function resizeWindow(width: number, height: number): void {
+  act(() => Dimensions.set({window: {width, height, scale: 2, fontScale: 1}}));
+}
+
+export async function pressControls(...testIds: string[]): Promise<void> {
+  for (const testId of testIds) {
+    const control = await screen.findByTestId(testId);
+    await act(async () => {
+      fireEvent.press(control);
+    });
+  }
+}
+
+export function pressShots(notation: string): Promise<void> {
+  return pressControls(...listControlTestIds(notation));
+}
+
+/** Returns the numbers that the elements with `testIds` show. */
+export function readFigures(...testIds: string[]): number[] {
+  return testIds.map(testId =>
+    Number(screen.getByTestId(testId).props.children),
+  );
+}
+
+export function readScores(): number[] {
+  return readFigures('score-owner', 'score-opponent');
+}

@@ -1,0 +1,128 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {selectMatches} from 'data/redux/record';
+import {BLACK_ON, YELLOW_ON} from '../../../dev/testing/frameFixtures';
+import {
+  pressControls,
+  pressShots,
+  readFigures,
+  readScores,
+  renderScoreboard,
+} from '../../../dev/testing/renderScoreboard';
+
+/** Six reds: A is on the last black at 41–12. */
+const CLEARING = `${YELLOW_ON} 2 3 4 5 6`;
+
+describe('the frame result', () => {
+  test('names the winner while the scores stay visible', async () => {
+    await renderScoreboard(CLEARING, {redsStart: 6});
+
+    await pressShots('7');
+
+    expect(screen.getByText('Alex wins the frame')).toBeOnTheScreen();
+    expect(readScores()).toEqual([48, 12]);
+  });
+
+  test('counts once after leaving and reopening it', async () => {
+    await renderScoreboard('1 WIN_A');
+
+    await pressControls('back', 'resume-match', 'next-frame');
+
+    expect(readFigures('frames-owner', 'frames-opponent')).toEqual([1, 0]);
+  });
+
+  test('starts one frame when Next frame is tapped twice', async () => {
+    await renderScoreboard('1 WIN_A', {bestOf: 5});
+    const nextFrame = screen.getByTestId('next-frame');
+
+    await act(async () => {
+      fireEvent.press(nextFrame);
+      fireEvent.press(nextFrame);
+    });
+
+    expect(screen.getByText('Frame 2 · Best of 5')).toBeOnTheScreen();
+  });
+
+  test('can be undone from the next frame', async () => {
+    await renderScoreboard(`${CLEARING} 7 |`, {redsStart: 6});
+
+    await pressControls('undo');
+
+    expect(readFigures('score-owner', 'frames-owner')).toEqual([41, 0]);
+  });
+});
+
+test('a tie asks who plays first on the respotted black', async () => {
+  await renderScoreboard(BLACK_ON, {redsStart: 6});
+
+  await pressShots('7 @B');
+
+  expect(screen.getByText('Jo is on the black')).toBeOnTheScreen();
+});
+
+describe('the menu', () => {
+  test('End frame preselects the leader', async () => {
+    await renderScoreboard('- 1');
+
+    await pressControls('scoreboard-menu', 'menu-end-frame');
+
+    expect(await screen.findByRole('radio', {name: 'Jo'})).toBeChecked();
+  });
+
+  test('End frame needs a choice when the scores are level', async () => {
+    await renderScoreboard();
+
+    await pressControls('scoreboard-menu', 'menu-end-frame');
+
+    expect(await screen.findByTestId('confirm-end-frame')).toBeDisabled();
+  });
+
+  test('the leader can concede', async () => {
+    await renderScoreboard('1 7');
+
+    await pressShots('WIN_B');
+
+    expect(screen.getByText('Jo wins the frame')).toBeOnTheScreen();
+  });
+
+  test('Re-rack restores the balls and the scores', async () => {
+    await renderScoreboard('1 7');
+
+    await pressShots('RERACK');
+
+    expect(readFigures('score-owner', 'reds-left')).toEqual([0, 15]);
+  });
+
+  test('End match opens Match Summary', async () => {
+    const app = await renderScoreboard('1 7');
+
+    await pressControls('scoreboard-menu', 'menu-end-match');
+
+    expect(app.getRouteName()).toBe('MatchSummary');
+  });
+});
+
+describe('saving', () => {
+  test('the pot that ends a match is in the saved score', async () => {
+    const app = await renderScoreboard(CLEARING, {redsStart: 6, bestOf: 1});
+
+    await pressControls('ball-7', 'save-match');
+
+    await waitFor(() =>
+      expect(selectMatches(app.getState())).toMatchObject([
+        {frames: [{scoreOwner: 48}]},
+      ]),
+    );
+  });
+
+  test("the owner's best is 12 when the opponent makes 40", async () => {
+    const app = await renderScoreboard(`1 5 1 5 - ${'1 7 '.repeat(5)}`, {
+      bestOf: 1,
+    });
+
+    await pressShots('WIN_B');
+    await pressControls('save-match');
+    await app.navigate('Home', {screen: 'Record'});
+
+    expect(await screen.findByTestId('highest-break')).toHaveTextContent('12');
+  });
+});
