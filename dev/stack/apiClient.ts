@@ -1,6 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import {setTimeout as sleep} from 'node:timers/promises';
 import axios, {type AxiosInstance} from 'axios';
 import type {ProfileInput, Session} from 'data/api/generated';
+import {encodeMatch} from 'data/sync/apiRecords';
+import type {SavedMatch} from 'domain/record/types';
 import {getLocalUrl, type StackConfig} from './config';
 
 const POLL_INTERVAL_MS = 100;
@@ -84,4 +87,30 @@ export async function registerAccount(
     token: session.token,
     api,
   };
+}
+
+export async function uploadMatches(
+  account: Account,
+  savedMatches: SavedMatch[],
+): Promise<void> {
+  await account.api.put('/sync/matches', {
+    matches: savedMatches.map(encodeMatch),
+  });
+  await account.api.put('/sync/breaks', {
+    breaks: savedMatches
+      .flatMap(savedMatch => savedMatch.breaks)
+      .map(savedBreak => ({...savedBreak, deleted: false})),
+  });
+}
+
+export async function sendMessage(
+  sender: Account,
+  recipient: Account,
+  body: string,
+): Promise<void> {
+  await sender.api.post('/messages', {
+    id: randomUUID(),
+    toId: recipient.id,
+    body,
+  });
 }

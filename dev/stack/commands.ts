@@ -1,6 +1,10 @@
-import path from 'node:path';
 import concurrently, {type ConcurrentlyCommandInput} from 'concurrently';
-import {getServerEnvironment, HOST, type StackConfig} from './config';
+import {
+  getServerBinaryPath,
+  getServerEnvironment,
+  HOST,
+  type StackConfig,
+} from './config';
 
 export function getPreviewCommand(
   config: StackConfig,
@@ -23,7 +27,7 @@ export function getCatcherCommand(
 export function getServerCommand(
   config: StackConfig,
 ): ConcurrentlyCommandInput {
-  const binary = `"${path.resolve('build', config.name, 'framecall')}"`;
+  const binary = `"${getServerBinaryPath(config)}"`;
   return {
     name: 'server',
     command: `go -C server build -o ${binary} ./cmd/framecall && ${binary} migrate && ${binary} serve`,

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 export interface StackConfig {
   /** Names the directory under build/ that holds this stack's server binary. */
   name: string;
@@ -32,6 +34,10 @@ export function replaceDatabaseName(url: string, databaseName: string): string {
   const result = new URL(url);
   result.pathname = databaseName;
   return result.href;
+}
+
+export function getServerBinaryPath(config: StackConfig): string {
+  return path.resolve('build', config.name, 'framecall');
 }
 
 export function getServerEnvironment(
