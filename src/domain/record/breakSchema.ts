@@ -8,6 +8,15 @@ import {
 } from 'domain/text';
 import {getToday} from './calendar';
 
+/** The issue messages of `breakSchema`, which Break Form translates. */
+export const BREAK_ERROR_CODES = [
+  'required',
+  'notInteger',
+  'outOfRange',
+  'futureDate',
+  'tooLong',
+] as const;
+
 const pointsSchema = z
   .string()
   .trim()
@@ -16,7 +25,6 @@ const pointsSchema = z
   .transform(Number)
   .refine(points => points >= 1 && points <= MAXIMUM_BREAK, 'outOfRange');
 
-/** Validates Break Form. Each issue's message is a code that the form translates. */
 export const breakSchema = z.object({
   points: pointsSchema,
   date: z.iso.date().refine(date => date <= getToday(), 'futureDate'),
@@ -25,6 +33,9 @@ export const breakSchema = z.object({
   note: createTextSchema({maxLength: MAX_NOTE_LENGTH}),
   notable: z.boolean(),
 });
+
+/** A match fixes its break's date, which may lie ahead after travelling west. */
+export const matchBreakSchema = breakSchema.extend({date: z.iso.date()});
 
 export type BreakFormInput = z.input<typeof breakSchema>;
 export type BreakFormValues = z.output<typeof breakSchema>;

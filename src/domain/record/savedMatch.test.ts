@@ -3,7 +3,7 @@ import {
   VISIT_OF_155,
 } from '../../../dev/testing/savedMatchBuilder';
 import {buildActiveMatch} from '../../../dev/testing/shotNotation';
-import {createSavedMatch} from './savedMatch';
+import {createSavedMatch, createSavedMatchReport} from './savedMatch';
 import type {SavedMatch} from './types';
 
 const BREAK_OF_20 = '1 7 1 7 1 3';
@@ -184,5 +184,19 @@ describe('the summary of a saved match', () => {
       summary: {frames: [], highestScore: 0},
       frameShots: [],
     });
+  });
+});
+
+describe('createSavedMatchReport', () => {
+  it('shows a notable mark that was added to a break after saving', () => {
+    const savedMatch = buildSavedMatch('1 7 - 1 5 -');
+    const breaks = [{...savedMatch.breaks[0], notable: true}];
+
+    expect(
+      createSavedMatchReport({...savedMatch, breaks}).breaks,
+    ).toMatchObject([
+      {player: 'owner', notable: true},
+      {player: 'opponent', notable: false},
+    ]);
   });
 });

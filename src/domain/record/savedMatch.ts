@@ -26,7 +26,7 @@ import type {
 type PlayedMatch = Omit<ActiveMatch, 'voiceEnabled'>;
 
 /** Derives the ID from the break's position, so that saving twice adds nothing. */
-export function getMatchBreakId(
+function getMatchBreakId(
   matchId: string,
   {frameNumber, shotIndex}: NotableMark,
 ): string {
@@ -126,5 +126,31 @@ export function createSavedMatch(
           matchBreak.player === 'owner' && !exceedsMaximumBreak(matchBreak),
       )
       .map(matchBreak => createBreak(summary, matchBreak)),
+  };
+}
+
+export function findSavedBreak(
+  savedBreaks: readonly Break[],
+  matchId: string,
+  mark: NotableMark,
+): Break | undefined {
+  const breakId = getMatchBreakId(matchId, mark);
+  return savedBreaks.find(({id}) => id === breakId);
+}
+
+/** Reports a saved match with the notable marks as edited since in Break Form. */
+export function createSavedMatchReport({
+  summary,
+  frameShots,
+  breaks,
+}: SavedMatch): MatchReport {
+  const report = createMatchReport({...summary, frameShots});
+  return {
+    ...report,
+    breaks: report.breaks.map(matchBreak => {
+      const {notable} =
+        findSavedBreak(breaks, summary.id, matchBreak) ?? matchBreak;
+      return {...matchBreak, notable};
+    }),
   };
 }

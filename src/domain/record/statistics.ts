@@ -48,6 +48,10 @@ export interface MonthStatistics {
   highestBreak: number | null;
 }
 
+export function isRecordEmpty({matches, breaks}: PlayerRecord): boolean {
+  return matches.length === 0 && breaks.length === 0;
+}
+
 /**
  * Keeps the matches with `redsStart` reds and their breaks; null keeps all. A
  * break entered by hand has no number of reds, so every filter excludes it.

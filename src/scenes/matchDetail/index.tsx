@@ -1,7 +1,118 @@
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Avatar} from 'components/Avatar';
+import {Banner} from 'components/Banner';
+import {EditBreakButton} from 'components/BreakRow/EditBreakButton';
+import {Button} from 'components/Button';
 import {Header} from 'components/Header';
+import {ListGroup} from 'components/ListGroup';
+import {ListRow} from 'components/ListRow';
+import {
+  FrameTable,
+  MatchBreakList,
+  MatchResultCard,
+  MatchStatistics,
+  ShareMatchButton,
+} from 'components/MatchReport';
+import {MissingContentScreen} from 'components/MissingContentScreen';
 import {Screen} from 'components/Screen';
+import {Skeleton, SkeletonList} from 'components/Skeleton';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectMatchById} from 'data/redux/record';
+import type {MatchSummary} from 'domain/record/types';
+import {getPlayerNames, type NotableMark} from 'domain/scoring';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'navigation/routes';
+import {FrameLeads} from './parts/FrameLeads';
+import {styles} from './styles';
+import {useMatchDetailViewModel} from './useMatchDetailViewModel';
 
-export function MatchDetailScene(): ReactElement {
-  return <Screen header={<Header title="MatchDetail" />} />;
+function MatchDetailContent({match}: {match: MatchSummary}) {
+  const {t} = useTranslation();
+  const viewModel = useMatchDetailViewModel(match);
+  const {report, shotsStatus} = viewModel;
+
+  function getBreakRowProps(mark: NotableMark) {
+    const savedBreak = viewModel.getSavedBreak(mark);
+    return {
+      note: savedBreak?.note,
+      action: savedBreak && <EditBreakButton savedBreak={savedBreak} />,
+    };
+  }
+
+  return (
+    <Screen
+      testID="match-detail"
+      header={
+        <Header
+          title={t('record.match.title')}
+          actions={report && <ShareMatchButton match={match} report={report} />}
+        />
+      }>
+      <MatchResultCard match={match} showSetup />
+      <FrameTable match={match} breaks={report?.breaks ?? []} />
+      {shotsStatus === 'loading' && (
+        <View style={styles.loading}>
+          <Skeleton height={200} />
+          <SkeletonList rowCount={2} />
+        </View>
+      )}
+      {shotsStatus === 'error' && (
+        <Banner
+          tone="error"
+          message={t('record.match.shotsUnreadable')}
+          action={{
+            testID: 'retry-shots',
+            label: t('common.retry'),
+            onPress: viewModel.retryShots,
+          }}
+        />
+      )}
+      {report && (
+        <>
+          <MatchStatistics match={match} statistics={report.statistics} />
+          <MatchBreakList
+            match={match}
+            breaks={report.breaks}
+            getRowProps={getBreakRowProps}
+          />
+          <FrameLeads frames={report.frames} names={getPlayerNames(match)} />
+        </>
+      )}
+      <ListGroup>
+        <ListRow
+          testID="open-head-to-head"
+          leading={<Avatar name={match.opponentName} />}
+          title={t('record.headToHead.title')}
+          subtitle={t('record.against', {name: match.opponentName})}
+          onPress={viewModel.openHeadToHead}
+        />
+      </ListGroup>
+      <Button
+        testID="delete-match"
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('record.match.delete')}
+        onPress={viewModel.confirmDeletion}
+        style={styles.delete}
+      />
+    </Screen>
+  );
+}
+
+export function MatchDetailScene({
+  route,
+}: SceneProps<'MatchDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const match = useAppSelector(state =>
+    selectMatchById(state, route.params.matchId),
+  );
+  return match ? (
+    <MatchDetailContent match={match} />
+  ) : (
+    <MissingContentScreen
+      title={t('record.match.title')}
+      message={t('record.match.missing')}
+    />
+  );
 }

@@ -9,7 +9,6 @@ import {
   filterByReds,
   findHighestPoints,
   listMonthlyBests,
-  rankBreaks,
   type PlayerRecord,
 } from 'domain/record/statistics';
 import type {RedsStart} from 'domain/scoring/types';
@@ -31,11 +30,6 @@ export const selectFilteredRecord = createSelector(
 export const selectStatistics = createSelector(
   [selectFilteredRecord],
   calculateStatistics,
-);
-
-export const selectRankedBreaks = createSelector(
-  [selectFilteredRecord],
-  ({breaks}) => rankBreaks(breaks),
 );
 
 export const selectMonthlyBests = createSelector(

@@ -1,0 +1,65 @@
+import dayjs from 'dayjs';
+import type {ReactElement} from 'react';
+import type {IconName} from 'components/Icon';
+import {ResultCard} from 'components/ResultCard';
+import {getMatchOutcome, type MatchOutcome} from 'domain/record/outcomes';
+import type {MatchSummary} from 'domain/record/types';
+import {getPlayerNames, type Player} from 'domain/scoring';
+import {useTranslation, type TranslationKey} from 'i18n';
+import {formatDateTime, formatDuration, joinDetails} from 'i18n/format';
+import {formatMatchSetup} from './formatMatchSetup';
+
+const RESULTS: Record<
+  MatchOutcome,
+  {icon: IconName; headlineKey: TranslationKey; winner: Player | null}
+> = {
+  won: {icon: 'trophy', headlineKey: 'record.match.winner', winner: 'owner'},
+  lost: {
+    icon: 'trophy',
+    headlineKey: 'record.match.winner',
+    winner: 'opponent',
+  },
+  drawn: {icon: 'handshake', headlineKey: 'record.match.drawn', winner: null},
+  unfinished: {
+    icon: 'pause-circle',
+    headlineKey: 'record.match.unfinished',
+    winner: null,
+  },
+};
+
+interface MatchResultCardProps {
+  match: MatchSummary;
+  /** Adds the date and the set-up, which a match that just ended does not need. */
+  showSetup?: boolean;
+}
+
+export function MatchResultCard({
+  match,
+  showSetup = false,
+}: MatchResultCardProps): ReactElement {
+  const {t, language} = useTranslation();
+  const names = getPlayerNames(match);
+  const {icon, headlineKey, winner} = RESULTS[getMatchOutcome(match)];
+  const venueAndDuration = joinDetails([
+    match.venueName,
+    formatDuration(dayjs(match.endedAt).diff(match.startedAt), language),
+  ]);
+  const details = showSetup
+    ? [
+        formatDateTime(match.endedAt, language),
+        venueAndDuration,
+        formatMatchSetup(match, t),
+      ]
+    : [venueAndDuration];
+
+  return (
+    <ResultCard
+      icon={icon}
+      headline={t(headlineKey, winner ? {name: names[winner]} : undefined)}
+      names={names}
+      scores={{owner: match.framesOwner, opponent: match.framesOpponent}}
+      leader={winner}
+      details={details}
+    />
+  );
+}

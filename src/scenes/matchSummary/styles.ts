@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+import {radii, spacing} from 'theme';
+
+export const styles = StyleSheet.create({
+  actions: {flexDirection: 'row', gap: spacing.sm},
+  discard: {paddingHorizontal: 22, borderRadius: radii.lg},
+  save: {flex: 1},
+});

@@ -1,0 +1,67 @@
+import {useState} from 'react';
+import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {
+  selectFilteredRecord,
+  selectPlayerRecord,
+  selectStatistics,
+} from 'data/redux/statistics';
+import {selectSessionStatus} from 'data/session';
+import {selectSyncStatus, syncNow} from 'data/sync';
+import {
+  isRecordEmpty,
+  type PlayerRecord,
+  type RecordStatistics,
+} from 'domain/record/statistics';
+import type {RedsStart} from 'domain/scoring';
+
+export const RECORD_SECTIONS = ['overview', 'breaks', 'matches'] as const;
+export type RecordSection = (typeof RECORD_SECTIONS)[number];
+
+export interface RecordViewModel {
+  /** Whether the whole record is empty, regardless of the filter. */
+  isEmpty: boolean;
+  /** Whether an empty record may still be filled by a download. */
+  isLoading: boolean;
+  section: RecordSection;
+  setSection: (section: RecordSection) => void;
+  redsFilter: RedsStart | null;
+  setRedsFilter: (redsStart: RedsStart | null) => void;
+  filteredRecord: PlayerRecord;
+  statistics: RecordStatistics;
+  canRefresh: boolean;
+  isRefreshing: boolean;
+  refreshRecord: () => void;
+}
+
+export function useRecordViewModel(): RecordViewModel {
+  const dispatch = useAppDispatch();
+  const [section, setSection] = useState<RecordSection>('overview');
+  const [redsFilter, setRedsFilter] = useState<RedsStart | null>(null);
+  const {isRefreshing, refresh} = usePullToRefresh(() => dispatch(syncNow()));
+  const isEmpty = isRecordEmpty(useAppSelector(selectPlayerRecord));
+  const isDownloading = useAppSelector(
+    state => selectSyncStatus(state).phase === 'downloading',
+  );
+  const filteredRecord = useAppSelector(state =>
+    selectFilteredRecord(state, redsFilter),
+  );
+  const statistics = useAppSelector(state =>
+    selectStatistics(state, redsFilter),
+  );
+  const canRefresh = useAppSelector(selectSessionStatus) === 'signedIn';
+
+  return {
+    isEmpty,
+    isLoading: isEmpty && isDownloading && !isRefreshing,
+    section,
+    setSection,
+    redsFilter,
+    setRedsFilter,
+    filteredRecord,
+    statistics,
+    canRefresh,
+    isRefreshing,
+    refreshRecord: refresh,
+  };
+}
