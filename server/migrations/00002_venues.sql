@@ -9,22 +9,24 @@ CREATE TABLE venues (
     tables            integer CHECK (tables > 0),
     phone             text,
     added_by          uuid REFERENCES users ON DELETE SET NULL,
+    -- The values that imports wrote. A column that differs from its value here
+    -- is a user's edit, which later imports keep.
+    imported_details  jsonb,
     last_confirmed_at timestamptz,
     created_at        timestamptz NOT NULL DEFAULT now()
 );
 
 -- Serves the bounding box of the nearby search.
-CREATE INDEX venues_position_index ON venues (lat, lng);
--- Serves the daily creation limit and account deletion.
-CREATE INDEX venues_added_by_index ON venues (added_by, created_at) WHERE added_by IS NOT NULL;
+CREATE INDEX venues_position_idx ON venues (lat, lng);
+CREATE INDEX venues_added_by_idx ON venues (added_by) WHERE added_by IS NOT NULL;
 
--- The details that the last import supplied for a venue. A venue column that
--- differs from them is a user's edit, which later imports keep.
-CREATE TABLE venue_imports (
-    venue_id  uuid PRIMARY KEY REFERENCES venues ON DELETE CASCADE,
-    source_id text NOT NULL UNIQUE,
-    details   jsonb NOT NULL
+-- Links each imported record to its venue.
+CREATE TABLE venue_sources (
+    source_id text PRIMARY KEY,
+    -- Null after the venue's removal, so that later imports do not restore it.
+    venue_id  uuid REFERENCES venues ON DELETE SET NULL
 );
+CREATE INDEX venue_sources_venue_id_idx ON venue_sources (venue_id);
 
 CREATE TABLE confirmations (
     id         uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -36,13 +38,13 @@ CREATE TABLE confirmations (
     UNIQUE (venue_id, user_id, local_date)
 );
 
-CREATE INDEX confirmations_user_index ON confirmations (user_id);
+CREATE INDEX confirmations_user_id_idx ON confirmations (user_id);
 
 ALTER TABLE users ADD home_venue_id uuid REFERENCES venues ON DELETE SET NULL;
-CREATE INDEX users_home_venue_index ON users (home_venue_id) WHERE home_venue_id IS NOT NULL;
+CREATE INDEX users_home_venue_id_idx ON users (home_venue_id) WHERE home_venue_id IS NOT NULL;
 
 -- +goose Down
 ALTER TABLE users DROP home_venue_id;
 DROP TABLE confirmations;
-DROP TABLE venue_imports;
+DROP TABLE venue_sources;
 DROP TABLE venues;

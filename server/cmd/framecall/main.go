@@ -28,5 +28,7 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(newServeCommand())
 	root.AddCommand(newMigrateCommand())
+	root.AddCommand(newImportVenuesCommand())
+	root.AddCommand(newModerationCommands()...)
 	return root
 }

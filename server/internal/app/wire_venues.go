@@ -1,7 +1,10 @@
 package app
 
-import "framecall/server/internal/api"
+import (
+	"framecall/server/internal/api"
+	"framecall/server/internal/venue"
+)
 
 func (a *App) wireVenues() (*api.VenueHandler, error) {
-	return &api.VenueHandler{}, nil
+	return &api.VenueHandler{Venues: venue.NewService(a.DB, a.Clock), Clock: a.Clock}, nil
 }
