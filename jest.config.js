@@ -18,12 +18,12 @@ const TRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-module.exports = {
+const iosProject = {
+  displayName: 'ios',
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
@@ -36,3 +36,12 @@ module.exports = {
     `node_modules/(?!(${TRANSPILED_PACKAGES.join('|')})/)`,
   ],
 };
+
+const androidProject = {
+  ...iosProject,
+  displayName: 'android',
+  haste: {defaultPlatform: 'android', platforms: ['android', 'ios', 'native']},
+  testMatch: ['**/*.platforms.test.tsx'],
+};
+
+module.exports = {projects: [iosProject, androidProject], testTimeout: 60_000};

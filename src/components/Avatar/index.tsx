@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, View} from 'react-native';
+import {Icon} from 'components/Icon';
 import {avatarColors, fonts, radii} from 'theme';
 
 /** "Sam R" gives "SR", and "Jo" gives "JO". */
@@ -27,6 +28,7 @@ export function Avatar({
   name: string;
   size?: number;
 }): ReactElement {
+  const initials = getInitials(name);
   const palette = getPalette(name);
   return (
     <View
@@ -35,11 +37,18 @@ export function Avatar({
         styles.avatar,
         {width: size, height: size, backgroundColor: palette.background},
       ]}>
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, {color: palette.text, fontSize: size * 0.36}]}>
-        {getInitials(name)}
-      </Text>
+      {initials === '' ? (
+        <Icon name="account" size={size * 0.6} color="textMuted" />
+      ) : (
+        <Text
+          allowFontScaling={false}
+          style={[
+            styles.initials,
+            {color: palette.text, fontSize: size * 0.36},
+          ]}>
+          {initials}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -21,6 +21,7 @@ export interface BannerProps {
   title?: string;
   message: string;
   action?: {label: string; onPress: () => void; testID?: string};
+  style?: StyleProp<ViewStyle>;
   testID?: string;
 }
 
@@ -30,6 +31,7 @@ export function Banner({
   title,
   message,
   action,
+  style,
   testID,
 }: BannerProps): ReactElement {
   const {color} = TONES[tone];
@@ -38,7 +40,7 @@ export function Banner({
       testID={testID}
       role={tone === 'error' ? 'alert' : 'status'}
       aria-live="polite"
-      style={[styles.banner, styles[tone]]}>
+      style={[styles.banner, styles[tone], style]}>
       <Icon name={icon} color={color} />
       <Text variant="caption" color={color} style={styles.message}>
         {title ? (

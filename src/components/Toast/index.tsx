@@ -9,7 +9,7 @@ import {
 } from 'react';
 import {AccessibilityInfo} from 'react-native';
 import type {BannerProps} from 'components/Banner';
-import {FloatingBanner} from 'components/FloatingBanner';
+import {ToastView} from './ToastView';
 
 const TOAST_DURATION_MS = 4000;
 
@@ -38,7 +38,7 @@ export function ToastProvider({children}: PropsWithChildren): ReactElement {
   return (
     <ToastContext value={showToast}>
       {children}
-      {toast && <FloatingBanner testID="toast" {...toast} />}
+      {toast && <ToastView {...toast} />}
     </ToastContext>
   );
 }

@@ -37,7 +37,7 @@ export function useNewMatchViewModel({
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const showToast = useToast();
-  const {tryStartMatch} = useStartMatch();
+  const {requestMatch} = useStartMatch();
   const {voiceEnabled} = useAppSelector(selectSettings);
   const knownOwnerName = useOwnerName();
   const [needsOwnerName] = useState(knownOwnerName === '');
@@ -71,20 +71,19 @@ export function useNewMatchViewModel({
     Boolean(dirtyFields.ownerName || dirtyFields.opponent),
   );
 
-  const submitForm = handleSubmit(async values => {
+  const submitForm = handleSubmit(values => {
     const newMatch = createNewMatch(values);
-    if (!(await tryStartMatch(newMatch))) {
-      return;
-    }
-    if (needsOwnerName) {
-      dispatch(updateSettings({guestName: values.ownerName}));
-    }
-    if (values.firstBreaker === 'toss') {
-      const name = getPlayerNames(newMatch)[newMatch.firstBreaker];
-      showToast(t('play.setup.tossResult', {name}), 'info');
-    }
-    allowLeaving();
-    navigation.replace('Scoreboard');
+    return requestMatch(newMatch, () => {
+      if (needsOwnerName) {
+        dispatch(updateSettings({guestName: values.ownerName}));
+      }
+      if (values.firstBreaker === 'toss') {
+        const name = getPlayerNames(newMatch)[newMatch.firstBreaker];
+        showToast(t('play.setup.tossResult', {name}), 'info');
+      }
+      allowLeaving();
+      navigation.replace('Scoreboard');
+    });
   });
 
   return {

@@ -16,13 +16,16 @@ import {useTranslation} from 'i18n';
 import {useOwnerName} from './useOwnerName';
 
 interface MatchStarter {
-  /** Resolves to false if the user keeps the match in progress instead. */
-  tryStartMatch: (newMatch: NewMatch) => Promise<boolean>;
+  /** `onStarted` must leave the screen. It is not called if the user keeps the match in progress. */
+  requestMatch: (newMatch: NewMatch, onStarted: () => void) => Promise<void>;
   /** Repeats the set-up of `previous` with the other breaker, and opens the scoreboard. */
   startRematch: (previous: MatchHeader) => Promise<void>;
 }
 
-/** Starts matches. A match in progress is replaced only after a question, and its shots are saved. */
+/**
+ * Starts matches. A match in progress is replaced only after confirmation, and
+ * is saved first if it has any shots.
+ */
 export function useStartMatch(): MatchStarter {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -60,10 +63,13 @@ export function useStartMatch(): MatchStarter {
     return isConfirmed;
   }
 
-  async function tryStartMatch(newMatch: NewMatch): Promise<boolean> {
+  async function requestMatch(
+    newMatch: NewMatch,
+    onStarted: () => void,
+  ): Promise<void> {
     // A second tap can arrive during the save, or the transition to the scoreboard.
     if (isStarting.current || !navigation.isFocused()) {
-      return false;
+      return;
     }
     isStarting.current = true;
     const currentMatch = selectActiveMatch(store.getState());
@@ -71,13 +77,13 @@ export function useStartMatch(): MatchStarter {
       currentMatch === null || (await tryCloseMatch(currentMatch));
     if (canStart) {
       store.dispatch(startMatch(newMatch));
+      onStarted();
     }
     isStarting.current = false;
-    return canStart;
   }
 
-  async function startRematch(previous: MatchHeader): Promise<void> {
-    const isStarted = await tryStartMatch({
+  function startRematch(previous: MatchHeader): Promise<void> {
+    const rematch: NewMatch = {
       ownerName: ownerName || previous.ownerName,
       opponentName: previous.opponentName,
       opponentUserId: previous.opponentUserId,
@@ -89,11 +95,9 @@ export function useStartMatch(): MatchStarter {
       handicapPlayer: previous.handicapPlayer,
       handicapPoints: previous.handicapPoints,
       voiceEnabled: selectSettings(store.getState()).voiceEnabled,
-    });
-    if (isStarted) {
-      navigation.navigate('Scoreboard');
-    }
+    };
+    return requestMatch(rematch, () => navigation.navigate('Scoreboard'));
   }
 
-  return {tryStartMatch, startRematch};
+  return {requestMatch, startRematch};
 }

@@ -1,0 +1,18 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+
+/** Presses each control in turn, once it is on the screen. */
+export async function pressControls(...testIds: string[]): Promise<void> {
+  for (const testId of testIds) {
+    const control = await screen.findByTestId(testId);
+    // The handler's promise is not awaited, as it may wait for a dialog's answer.
+    await act(async () => {
+      fireEvent.press(control);
+    });
+  }
+}
+
+/** Replaces the text of a field, once it is on the screen. */
+export async function fillField(testId: string, text: string): Promise<void> {
+  const field = await screen.findByTestId(testId);
+  await act(async () => fireEvent.changeText(field, text));
+}

@@ -1,0 +1,114 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {createFakeServices} from '../../../dev/testing/fakeServices';
+import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {renderApp} from '../../../dev/testing/renderApp';
+import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
+
+const api = setUpFakeApi();
+const EMAIL = 'alex@example.com';
+
+function launchApp() {
+  return renderApp({services: createFakeServices(api.url), account: 'stored'});
+}
+
+async function submitEmail(email = EMAIL) {
+  await launchApp();
+  await fillField('email', email);
+  await pressControls('send-code');
+}
+
+async function receiveCode() {
+  await submitEmail();
+  await screen.findByTestId('code');
+  return String(api.getSignInCode(EMAIL));
+}
+
+test('a player can score without an account', async () => {
+  await launchApp();
+  await pressControls('continue-as-guest');
+  expect(await screen.findByTestId('new-match')).toBeOnTheScreen();
+});
+
+test('a malformed address is refused without a request', async () => {
+  await submitEmail('alex@');
+  expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+  expect(api.listRequests('POST /auth/code')).toEqual([]);
+});
+
+test('a failed request keeps the address and says why', async () => {
+  api.stubError('POST /auth/code', 503, 'unavailable');
+  await submitEmail();
+  expect(await screen.findByText(/unavailable right now/)).toBeOnTheScreen();
+  expect(screen.getByTestId('email')).toHaveDisplayValue(EMAIL);
+});
+
+test('the first sign-in leads to Profile Setup', async () => {
+  await fillField('code', await receiveCode());
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('a returning player goes straight to Play', async () => {
+  api.createSession({email: EMAIL});
+  await fillField('code', await receiveCode());
+  expect(await screen.findByTestId('new-match')).toBeOnTheScreen();
+});
+
+test('a code can be pasted with the text around it', async () => {
+  const code = await receiveCode();
+  await fillField('code', `Code: ${code.slice(0, 3)} ${code.slice(3)}.`);
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('a wrong code is explained', async () => {
+  const code = await receiveCode();
+  await fillField('code', code === '000000' ? '000001' : '000000');
+  expect(
+    await screen.findByText('That code is wrong or has expired.'),
+  ).toBeOnTheScreen();
+});
+
+test('the same code can be sent again after a server failure', async () => {
+  api.stubError('POST /auth/verify', 503, 'unavailable');
+  await fillField('code', await receiveCode());
+  await screen.findByText(/unavailable right now/);
+  api.removeStub('POST /auth/verify');
+  await pressControls('verify-code');
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('resending is disabled during the countdown', async () => {
+  await receiveCode();
+  expect(screen.getByTestId('resend-code')).toBeDisabled();
+});
+
+test('a new code can be requested after the countdown', async () => {
+  api.stubResponse('POST /auth/code', {resendAfterSeconds: 1});
+  await submitEmail();
+  await screen.findByText('Send a new code');
+  await pressControls('resend-code');
+  await waitFor(() =>
+    expect(api.listRequests('POST /auth/code')).toHaveLength(2),
+  );
+});
+
+test('a rate-limited request still lets the previous code be entered', async () => {
+  api.stubError('POST /auth/code', 429, 'code_requested_too_often', {
+    retryAfterSeconds: 40,
+  });
+  await submitEmail();
+  expect(await screen.findByTestId('code')).toBeOnTheScreen();
+});
+
+test('Back on the code step returns to the typed address', async () => {
+  await receiveCode();
+  await pressControls('back');
+  expect(screen.getByTestId('email')).toHaveDisplayValue(EMAIL);
+});
+
+test('offline, the screen points to scoring without an account', async () => {
+  const {services} = await launchApp();
+  act(() => services.network.setOnline(false));
+  expect(
+    screen.getByText(/You can still score without an account/),
+  ).toBeOnTheScreen();
+});
