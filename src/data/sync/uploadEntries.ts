@@ -9,7 +9,9 @@ import type {AppThunk, RootState} from 'data/redux/store';
 import {recordsUploaded} from './slice';
 
 /** A UTF-16 code unit takes at most 3 bytes, so a batch fits the API's 1 MiB. */
-const MAX_BATCH_CODE_UNITS = 340_000;
+const MAX_BATCH_CODE_UNITS = 150_000;
+/** Concurrent requests overlap their round trips and the server's validation. */
+const MAX_CONCURRENT_BATCHES = 4;
 
 interface UploadResult<ApiRecord> {
   status: UploadStatus;
@@ -64,16 +66,18 @@ function sendRecords<Content, ApiRecord>(
   };
 }
 
-function uploadBatch<Content, ApiRecord>(
+function uploadBatches<Content, ApiRecord>(
   adapter: UploadAdapter<Content, ApiRecord>,
-  batch: Upload<Content, ApiRecord>[],
+  batches: Upload<Content, ApiRecord>[][],
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const records = batch.map(upload => upload.record);
-    const results = await dispatch(sendRecords(adapter, records));
+    const requests = batches
+      .map(batch => batch.map(upload => upload.record))
+      .map(records => dispatch(sendRecords(adapter, records)));
+    const results = (await Promise.all(requests)).flat();
     const storedRecords: ApiRecord[] = [];
     const entries: RecordEntry<Content>[] = [];
-    batch.forEach(({entry}, index) => {
+    batches.flat().forEach(({entry}, index) => {
       // An entry that was edited during its upload stays pending.
       if (adapter.selectEntry(getState(), entry.id) !== entry) {
         return;
@@ -92,16 +96,17 @@ function uploadBatch<Content, ApiRecord>(
       dispatch(commitChanges(adapter.createChanges(entries))),
       dispatch(commitChanges(adapter.decodeRecords(storedRecords))),
     ]);
-    dispatch(recordsUploaded(batch.length));
+    dispatch(recordsUploaded(results.length));
   };
 }
 
-/** Uploads `entries` in capped batches, holding one batch in memory at a time. */
+/** Uploads `entries` in capped batches, without loading all shots at once. */
 export function uploadEntries<Content, ApiRecord>(
   adapter: UploadAdapter<Content, ApiRecord>,
   entries: RecordEntry<Content>[],
 ): AppThunk<Promise<void>> {
   return async dispatch => {
+    const fullBatches: Upload<Content, ApiRecord>[][] = [];
     let batch: Upload<Content, ApiRecord>[] = [];
     let batchLength = 0;
     for (const entry of entries) {
@@ -114,15 +119,18 @@ export function uploadEntries<Content, ApiRecord>(
         batch.length === adapter.maxBatchSize ||
         batchLength + recordLength > MAX_BATCH_CODE_UNITS;
       if (isBatchFull && batch.length > 0) {
-        await dispatch(uploadBatch(adapter, batch));
+        fullBatches.push(batch);
         batch = [];
         batchLength = 0;
+      }
+      if (fullBatches.length === MAX_CONCURRENT_BATCHES) {
+        await dispatch(uploadBatches(adapter, fullBatches.splice(0)));
       }
       batch.push({entry, record});
       batchLength += recordLength;
     }
     if (batch.length > 0) {
-      await dispatch(uploadBatch(adapter, batch));
+      await dispatch(uploadBatches(adapter, [...fullBatches, batch]));
     }
   };
 }
