@@ -586,10 +586,12 @@ paths:
       summary: Invite a player, or post an open invite at a venue
       description: >-
         With `toId` the invite is direct, and ends three hours after `start`.
-        Without it, `venueId` and `end` are required. Repeating an `id` sends
-        nothing new. A user can create 20 invites a day. Errors: 400
+        Without it, `venueId` and `end` are required. `start` is at most 366
+        days ahead, and the window lasts at most 48 hours. Repeating an `id`
+        sends nothing new. A user can create 20 invites a day. Errors: 400
         `invite_ends_before_start`, `invite_in_past` or `self_not_allowed`, 403
-        `profile_required` or `player_unavailable`, 429 `invite_limit_reached`.
+        `profile_required` or `player_unavailable`, 404 `not_found` (the venue),
+        429 `invite_limit_reached`.
       requestBody:
         required: true
         content:
@@ -610,7 +612,8 @@ paths:
       summary: Accept an invite
       description: >-
         The first player to accept takes an open invite. Errors: 400
-        `self_not_allowed`, 404 `not_found`, 409 `invite_closed`.
+        `self_not_allowed`, 403 `profile_required`, 404 `not_found`, 409
+        `invite_closed`.
       parameters:
         - $ref: '#/components/parameters/ID'
       responses:
