@@ -1,9 +1,11 @@
+const path = require('node:path');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
     [
       'module-resolver',
-      {cwd: 'packagejson', root: ['./src'], extensions: ['.ts', '.tsx']},
+      {root: [path.join(__dirname, 'src')], extensions: ['.ts', '.tsx']},
     ],
     // zod 4 uses `export * as`, which the React Native preset does not transform.
     '@babel/plugin-transform-export-namespace-from',
