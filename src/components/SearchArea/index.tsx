@@ -4,6 +4,7 @@ import {ChipGroup} from 'components/ChipGroup';
 import {EmptyState} from 'components/EmptyState';
 import {LocationField, useLocationLookup} from 'components/LocationField';
 import {Text} from 'components/Text';
+import {selectIsForeground} from 'data/redux/device';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {
   selectSearchArea,
@@ -34,12 +35,15 @@ export function SearchArea({
   const dispatch = useAppDispatch();
   const {location, radiusKm} = useAppSelector(selectSearchArea);
   const {units} = useAppSelector(selectSettings);
+  const isForeground = useAppSelector(selectIsForeground);
   const lookup = useLocationLookup(found => dispatch(setSearchLocation(found)));
   const needsMap = location?.source === 'country' || location?.source === 'map';
 
   useEffect(() => {
-    void dispatch(refreshStalePosition());
-  }, [dispatch]);
+    if (isForeground) {
+      void dispatch(refreshStalePosition());
+    }
+  }, [dispatch, isForeground]);
 
   const explanation = compact ? (
     <Text variant="caption" color="textSecondary">

@@ -1,5 +1,4 @@
 import {getViewport} from 'components/LocationField';
-import {api} from 'data/api';
 import {selectSearchArea} from 'data/redux/searchArea';
 import type {RootState} from 'data/redux/store';
 import {selectCachedVenue} from 'data/redux/venueCache';
@@ -36,12 +35,10 @@ export function getInitialForm(
       ),
     };
   }
-  const venue =
-    selectCachedVenue(state, params.venueId) ??
-    api.endpoints.getVenue.select({id: params.venueId})(state).data;
+  const venue = selectCachedVenue(state, params.venueId);
   if (!venue) {
     throw new Error(
-      `Venue ${params.venueId} must be loaded before it is edited.`,
+      `Venue ${params.venueId} must be cached before it is edited.`,
     );
   }
   const {name, address, country, lat, lng, tables = '', phone = ''} = venue;

@@ -40,7 +40,7 @@ export function HomeVenueButton({
 
   return (
     <IconButton
-      testID="home-venue"
+      testID="toggle-home-venue"
       variant="raised"
       icon="home-heart"
       color={isHomeVenue ? 'gold' : 'text'}

@@ -27,11 +27,15 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
   const {location} = useAppSelector(selectSearchArea);
-  const query = useGetVenueQuery({id: venueId});
+  const query = useGetVenueQuery(
+    {id: venueId},
+    {refetchOnMountOrArgChange: true},
+  );
   // The cache also receives each mutation's response, so it is never older than the query.
-  const venue =
-    useAppSelector(state => selectCachedVenue(state, venueId)) ??
-    query.currentData;
+  const cachedVenue = useAppSelector(state =>
+    selectCachedVenue(state, venueId),
+  );
+  const venue = cachedVenue ?? query.currentData;
   const errorCode = query.error && toApiError(query.error).code;
 
   function reloadPage(): Promise<unknown> {
@@ -53,6 +57,6 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
     isRemoved: errorCode === 'not_found',
     hasFailed: query.isError,
     ...usePullToRefresh(reloadPage),
-    menuActions: venue?.canEdit ? [editAction] : [],
+    menuActions: cachedVenue?.canEdit ? [editAction] : [],
   };
 }

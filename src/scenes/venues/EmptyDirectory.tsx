@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {SkeletonList} from 'components/Skeleton';
 import {EmptyState} from 'components/EmptyState';
-import {ErrorState} from 'components/ErrorState';
+import {RetryBanner} from 'components/RetryBanner';
 import type {NearbyVenues} from 'data/venues/useNearbyVenues';
 import {useTranslation} from 'i18n';
 
@@ -20,7 +20,7 @@ export function EmptyDirectory({
     case 'loading':
       return <SkeletonList rowCount={3} />;
     case 'failed':
-      return <ErrorState onRetry={search.reload} />;
+      return <RetryBanner onRetry={search.reload} />;
     case 'ready':
       return (
         <EmptyState

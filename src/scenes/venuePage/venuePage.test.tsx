@@ -1,0 +1,126 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import type {Venue} from 'data/api';
+import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {renderVenues} from '../../../dev/testing/renderVenues';
+import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
+import {
+  buildVenue,
+  S1_CENTER,
+  serveVenue,
+} from '../../../dev/testing/venueFixtures';
+
+const api = setUpFakeApi();
+
+async function renderPage(
+  overrides: Partial<Venue> = {},
+  arrange?: (path: string) => void,
+) {
+  const venue = serveVenue(api, buildVenue(overrides));
+  arrange?.(`/venues/${venue.id}`);
+  const app = await renderVenues(api);
+  await app.navigate('VenuePage', {venueId: venue.id});
+  await waitFor(() =>
+    expect(screen.queryAllByTestId('skeleton')).toHaveLength(0),
+  );
+  return {...app, venue};
+}
+
+test('Played here shows the badge', async () => {
+  await renderPage();
+
+  await pressControls('played-here');
+
+  expect(await screen.findByText('Confirmed recently')).toBeOnTheScreen();
+});
+
+test('a second Played here on the same day gives the reason', async () => {
+  await renderPage();
+  await pressControls('played-here');
+  await screen.findByText(/^Thanks/);
+
+  await pressControls('played-here');
+
+  expect(
+    await screen.findByText("You've already confirmed this venue today."),
+  ).toBeOnTheScreen();
+});
+
+test("Call dials the venue's number", async () => {
+  const {services} = await renderPage({phone: '0114 496 0147'});
+
+  await pressControls('call-venue');
+
+  expect(services.links.opened).toEqual([
+    {kind: 'phone', target: '0114 496 0147'},
+  ]);
+});
+
+test("Directions opens the maps app at the venue's pin", async () => {
+  const {services} = await renderPage(S1_CENTER);
+
+  await pressControls('directions');
+
+  expect(services.links.opened).toEqual([
+    {kind: 'directions', target: S1_CENTER},
+  ]);
+});
+
+test('a link that no app handles is reported', async () => {
+  const {services} = await renderPage();
+  services.links.shouldFail = true;
+
+  await pressControls('directions');
+
+  expect(
+    await screen.findByText('No app on this phone can open that.'),
+  ).toBeOnTheScreen();
+});
+
+test('the venue can be set as the home venue', async () => {
+  await renderPage();
+
+  await pressControls('toggle-home-venue');
+
+  expect(await screen.findByText('Your home venue')).toBeOnTheScreen();
+});
+
+test('anyone can fill in a missing table count', async () => {
+  const {venue} = await renderPage({phone: '0114 496 0147'});
+  api.stubResponse(`PATCH /venues/${venue.id}`, ({body}) =>
+    Object.assign(venue, body),
+  );
+
+  await pressControls('add-details');
+  await fillField('venue-tables', '6');
+  await pressControls('save-details');
+
+  expect(await screen.findByText(/6 tables/)).toBeOnTheScreen();
+});
+
+test('a complete venue asks for no details', async () => {
+  await renderPage({tables: 6, phone: '0114 496 0147'});
+
+  expect(screen.queryByTestId('add-details')).toBeNull();
+});
+
+test('equal breaks share a rank on the break board', async () => {
+  const entries = [70, 52, 52].map((points, index) => ({
+    player: {id: `player-${index}`, displayName: 'Jo'},
+    points,
+    date: '2026-03-01',
+  }));
+
+  await renderPage({}, path =>
+    api.stubResponse(`GET ${path}/break-board`, {entries}),
+  );
+
+  expect(screen.getAllByLabelText(/^Number 2: Jo, break of 52/)).toHaveLength(
+    2,
+  );
+});
+
+test('a removed venue says so', async () => {
+  await renderPage({}, path => api.stubError(`GET ${path}`, 404, 'not_found'));
+
+  expect(screen.getByText('This venue is no longer listed')).toBeOnTheScreen();
+});
