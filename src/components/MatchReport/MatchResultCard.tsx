@@ -9,6 +9,9 @@ import {useTranslation, type TranslationKey} from 'i18n';
 import {formatDateTime, formatDuration, joinDetails} from 'i18n/format';
 import {formatMatchSetup} from './formatMatchSetup';
 
+/** A longer match was resumed on another day, so its duration is not playing time. */
+const MAX_SHOWN_DURATION_MS = 12 * 60 * 60 * 1000;
+
 const RESULTS: Record<
   MatchOutcome,
   {icon: IconName; headlineKey: TranslationKey; winner: Player | null}
@@ -40,9 +43,10 @@ export function MatchResultCard({
   const {t, language} = useTranslation();
   const names = getPlayerNames(match);
   const {icon, headlineKey, winner} = RESULTS[getMatchOutcome(match)];
+  const durationMs = dayjs(match.endedAt).diff(match.startedAt);
   const venueAndDuration = joinDetails([
     match.venueName,
-    formatDuration(dayjs(match.endedAt).diff(match.startedAt), language),
+    durationMs <= MAX_SHOWN_DURATION_MS && formatDuration(durationMs, language),
   ]);
   const details = showSetup
     ? [
@@ -59,7 +63,7 @@ export function MatchResultCard({
       names={names}
       scores={{owner: match.framesOwner, opponent: match.framesOpponent}}
       leader={winner}
-      details={details}
+      details={details.filter(line => line !== '')}
     />
   );
 }

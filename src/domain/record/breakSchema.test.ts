@@ -1,9 +1,13 @@
 import dayjs from 'dayjs';
-import {breakSchema, type BreakFormInput} from './breakSchema';
+import {
+  breakSchema,
+  matchBreakSchema,
+  type BreakFormInput,
+} from './breakSchema';
 import {getToday} from './calendar';
 
-function parseBreak(overrides: Partial<BreakFormInput>) {
-  return breakSchema.safeParse({
+function parseBreak(overrides: Partial<BreakFormInput>, schema = breakSchema) {
+  return schema.safeParse({
     points: '34',
     date: '2025-03-14',
     venue: null,
@@ -56,5 +60,13 @@ describe('breakSchema', () => {
     expect(parseBreak({note: 'x'.repeat(281)}).error?.issues).toMatchObject([
       {path: ['note'], message: 'tooLong'},
     ]);
+  });
+});
+
+describe('matchBreakSchema', () => {
+  it('accepts a date that lies ahead in the current time zone', () => {
+    const date = dayjs().add(1, 'day').format('YYYY-MM-DD');
+
+    expect(parseBreak({date}, matchBreakSchema).success).toBe(true);
   });
 });

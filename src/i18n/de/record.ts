@@ -170,7 +170,6 @@ export const record: typeof english = {
       date: 'Das Datum wurde nicht angenommen. Prüf die Uhr deines Handys.',
       tooLarge: 'Der Eintrag ist zu lang für die Sicherung.',
       unreadable: 'Die Stöße ließen sich nicht vom Handy lesen.',
-      otherAccount: 'Der Eintrag gehört zu einem anderen Konto.',
       invalid: 'Einige Angaben wurden nicht angenommen.',
     },
   },

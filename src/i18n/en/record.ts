@@ -165,7 +165,6 @@ export const record = {
       date: "Its date wasn't accepted. Check your phone's clock.",
       tooLarge: "It's too long to back up.",
       unreadable: "Its shots couldn't be read from this phone.",
-      otherAccount: 'It belongs to another account.',
       invalid: "Some of its details weren't accepted.",
     },
   },

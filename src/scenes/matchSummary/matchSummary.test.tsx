@@ -43,6 +43,20 @@ describe('Match Summary', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['2025-03-14T12:42:00.000Z', 'The Cue Room · 1 h 42 min'],
+    ['2025-03-21T12:42:00.000Z', 'The Cue Room'],
+  ])(
+    'describes a match from 14 March until %s as "%s"',
+    async (updatedAt, expectedText) => {
+      const startedAt = '2025-03-14T11:00:00.000Z';
+
+      await renderSummary(DECIDED_MATCH, {...VENUE, startedAt, updatedAt});
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   it('explains that a visit above 147 is not saved as a break', async () => {
     await renderSummary(VISIT_OF_155, {bestOf: 1});
 

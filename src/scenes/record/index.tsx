@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/ChipGroup';
@@ -40,7 +39,6 @@ function EmptyRecordScreen({viewModel}: {viewModel: RecordViewModel}) {
 
 export function RecordScene(): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const viewModel = useRecordViewModel();
 
   if (viewModel.isEmpty) {
@@ -57,7 +55,7 @@ export function RecordScene(): ReactElement {
             size="medium"
             icon="plus"
             label={t('record.addBreak')}
-            onPress={() => navigation.navigate('BreakForm')}
+            onPress={viewModel.addBreak}
           />
         }
       />

@@ -136,6 +136,16 @@ describe('the filter by reds', () => {
     );
   });
 
+  it('does not hide a break that is added while it is set', async () => {
+    await renderRecord([sixRedLoss]);
+    await pressControls('filter-reds-6', 'add-break');
+
+    fireEvent.changeText(screen.getByTestId('break-points'), '72');
+    await pressControls('save-break');
+
+    expect(await screen.findByTestId('highest-break')).toHaveTextContent('72');
+  });
+
   it('can be cleared when it matches nothing', async () => {
     await renderRecord([fifteenRedWin]);
 

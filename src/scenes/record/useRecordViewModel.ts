@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
@@ -32,9 +33,11 @@ export interface RecordViewModel {
   canRefresh: boolean;
   isRefreshing: boolean;
   refreshRecord: () => void;
+  addBreak: () => void;
 }
 
 export function useRecordViewModel(): RecordViewModel {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [section, setSection] = useState<RecordSection>('overview');
   const [redsFilter, setRedsFilter] = useState<RedsStart | null>(null);
@@ -51,6 +54,12 @@ export function useRecordViewModel(): RecordViewModel {
   );
   const canRefresh = useAppSelector(selectSessionStatus) === 'signedIn';
 
+  function addBreak() {
+    // Any filter would hide the new break, which has no number of reds.
+    setRedsFilter(null);
+    navigation.navigate('BreakForm');
+  }
+
   return {
     isEmpty,
     isLoading: isEmpty && isDownloading && !isRefreshing,
@@ -63,5 +72,6 @@ export function useRecordViewModel(): RecordViewModel {
     canRefresh,
     isRefreshing,
     refreshRecord: refresh,
+    addBreak,
   };
 }

@@ -1,5 +1,10 @@
-import {FlashList, type ListRenderItemInfo} from '@shopify/flash-list';
-import {useMemo, type ReactElement} from 'react';
+import {useScrollToTop} from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItemInfo,
+} from '@shopify/flash-list';
+import {useMemo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {RefreshControl} from 'components/RefreshControl';
 import {isRecordEmpty} from 'domain/record/statistics';
@@ -54,12 +59,15 @@ function StaticContent({viewModel}: RecordListProps) {
 
 export function RecordList({viewModel}: RecordListProps): ReactElement {
   const {section, filteredRecord, statistics} = viewModel;
+  const listRef = useRef<FlashListRef<RecordListItem>>(null);
+  useScrollToTop(listRef);
   const items = useMemo(
     () => createListItems(section, filteredRecord, statistics.topBreaks),
     [section, filteredRecord, statistics],
   );
   return (
     <FlashList
+      ref={listRef}
       testID="record-list"
       data={items}
       renderItem={renderItem}

@@ -22,8 +22,6 @@ function getRefusalReason({code, field = ''}: RefusedRecord) {
       return 'tooLarge';
     case 'shots_unreadable':
       return 'unreadable';
-    case 'forbidden':
-      return 'otherAccount';
     default:
       return DATE_FIELD.test(field) ? 'date' : 'invalid';
   }

@@ -32,6 +32,8 @@ async function renderRefusedBreak() {
   });
   const app = await renderSyncedRecord();
   await app.dispatch(saveBreak(savedBreak));
+  await app.dispatch(syncNow());
+  return app;
 }
 
 describe("Record's sync status", () => {
@@ -47,10 +49,9 @@ describe("Record's sync status", () => {
     const app = await renderSyncedRecord();
 
     await app.dispatch(saveBreak(buildBreak()));
+    await app.dispatch(syncNow());
 
-    expect(
-      await screen.findByText('Everything is backed up'),
-    ).toBeOnTheScreen();
+    expect(screen.getByText('Everything is backed up')).toBeOnTheScreen();
   });
 
   it('counts and marks what is pending while offline', async () => {
@@ -100,11 +101,12 @@ describe("Record's sync status", () => {
   });
 
   it('uploads a refused record again on Retry', async () => {
-    await renderRefusedBreak();
+    const app = await renderRefusedBreak();
     await pressControls('show-refusals');
     api.removeStub(UPLOAD_ROUTE);
 
     await pressControls('retry-refusals');
+    await app.dispatch(syncNow());
 
     expect(
       await screen.findByText('Everything is backed up'),
