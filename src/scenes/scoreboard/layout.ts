@@ -12,7 +12,8 @@ export const ROW_HEIGHTS = {
   status: sizes.touchTarget,
   fouls: 48,
   actions: 56,
-} as const;
+};
+const COMPACT_ROW_HEIGHTS = {...ROW_HEIGHTS, figures: 58, actions: 48};
 
 /** The red's diameter as a multiple of a colour's. */
 export const RED_BALL_SCALE = 1.56;
@@ -33,6 +34,7 @@ export interface ScoreboardLayout {
   variant: 'portrait' | 'compact' | 'landscape';
   padding: ViewStyle;
   rowGap: number;
+  rowHeights: typeof ROW_HEIGHTS;
   padHeight: number;
   ballSize: number;
   panelWidth: number;
@@ -44,7 +46,10 @@ interface Size {
   height: number;
 }
 
-type Arrangement = Pick<ScoreboardLayout, 'variant' | 'rowGap'> & {
+type Arrangement = Pick<
+  ScoreboardLayout,
+  'variant' | 'rowGap' | 'rowHeights'
+> & {
   pad: Size;
   panel: Size;
 };
@@ -60,6 +65,7 @@ function arrangeLandscape(content: Size): Arrangement {
   return {
     variant: 'landscape',
     rowGap,
+    rowHeights: ROW_HEIGHTS,
     pad: {
       width: content.width - 2 * (panelWidth + spacing.sm),
       height: content.height - sumRows([header, figures, fouls], rowGap),
@@ -69,13 +75,14 @@ function arrangeLandscape(content: Size): Arrangement {
 }
 
 function arrangePortrait(content: Size, isCompact: boolean): Arrangement {
-  const {break: breakRow, ...commonRows} = ROW_HEIGHTS;
+  const rowHeights = isCompact ? COMPACT_ROW_HEIGHTS : ROW_HEIGHTS;
+  const {break: breakRow, ...commonRows} = rowHeights;
   const rowGap = isCompact ? DENSE_ROW_GAP : spacing.sm;
-  const rowHeights = [
+  const fixedRows = [
     ...Object.values(commonRows),
     ...(isCompact ? [] : [breakRow]),
   ];
-  const flexibleHeight = content.height - sumRows(rowHeights, rowGap) - rowGap;
+  const flexibleHeight = content.height - sumRows(fixedRows, rowGap) - rowGap;
   const padHeight = Math.max(
     MIN_PAD_HEIGHT,
     Math.round(flexibleHeight * PAD_HEIGHT_SHARE),
@@ -84,6 +91,7 @@ function arrangePortrait(content: Size, isCompact: boolean): Arrangement {
   return {
     variant: isCompact ? 'compact' : 'portrait',
     rowGap,
+    rowHeights,
     pad: {width, height: padHeight},
     panel: {
       width: (width - spacing.sm) / 2,
@@ -118,7 +126,7 @@ export function getScoreboardLayout(
   };
   const isCompact =
     window.height - insets.top - insets.bottom < sizes.compactHeight;
-  const {variant, rowGap, pad, panel} =
+  const {variant, rowGap, rowHeights, pad, panel} =
     window.width > window.height
       ? arrangeLandscape(content)
       : arrangePortrait(content, isCompact);
@@ -131,6 +139,7 @@ export function getScoreboardLayout(
     variant,
     padding: {paddingTop, paddingBottom, paddingHorizontal},
     rowGap,
+    rowHeights,
     padHeight: pad.height,
     ballSize: variant === 'compact' ? COMPACT_BALL_SIZE : fitBallSize(pad),
     panelWidth: panel.width,

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, sizes, spacing} from 'theme';
+import {colors, radii, sizes, spacing} from 'theme';
 import {ROW_HEIGHTS} from './layout';
 
 export const styles = StyleSheet.create({
@@ -14,9 +14,10 @@ export const styles = StyleSheet.create({
   flexible: {flex: 1},
   statusRow: {height: ROW_HEIGHTS.status, justifyContent: 'center'},
   actionRow: {
-    height: ROW_HEIGHTS.actions,
     flexDirection: 'row',
     gap: spacing.sm,
   },
+  portraitEndTurn: {flex: 1, minHeight: 0, borderRadius: radii.md},
+  portraitUndo: {minHeight: 0},
   landscapeAction: {height: ROW_HEIGHTS.fouls, paddingHorizontal: spacing.xs},
 });

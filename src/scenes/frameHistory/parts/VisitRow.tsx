@@ -58,7 +58,7 @@ export function VisitRow({
 }
 
 const styles = StyleSheet.create({
-  visit: {paddingTop: 2, paddingBottom: 6},
+  visit: {paddingTop: 2, paddingBottom: 6, paddingHorizontal: spacing.lg},
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

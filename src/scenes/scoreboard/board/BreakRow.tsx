@@ -50,7 +50,7 @@ export function BreakRow({
           <FittedText
             variant="bodyStrong"
             color="gold"
-            ellipsizeMode="middle"
+            numberOfLines={2}
             style={styles.markLabel}>
             {formatNotableLabel(latestBreak, t)}
           </FittedText>
@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.raised,
   },
-  markLabel: {flexShrink: 1},
+  markLabel: {flexShrink: 1, lineHeight: 18},
 });

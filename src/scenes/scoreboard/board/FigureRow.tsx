@@ -14,9 +14,9 @@ import {
 } from 'domain/scoring';
 import {useTranslation, type TranslationKey} from 'i18n';
 import {colors, spacing} from 'theme';
-import {ROW_HEIGHTS} from '../layout';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {Figure} from './Figure';
+import type {BoardProps} from './types';
 
 function getGapLabelKey(frame: Frame): TranslationKey {
   const leader = getLeader(frame.scores);
@@ -104,15 +104,12 @@ function RemainingCell({viewModel}: ViewModelProps) {
   );
 }
 
-export function FigureRow({
-  viewModel,
-  showsBreak,
-}: ViewModelProps & {showsBreak: boolean}): ReactElement {
+export function FigureRow({viewModel, layout}: BoardProps): ReactElement {
   const {t} = useTranslation();
   const {frame} = viewModel;
   return (
-    <Card style={styles.row}>
-      {showsBreak && (
+    <Card style={[styles.row, {height: layout.rowHeights.figures}]}>
+      {layout.variant !== 'portrait' && (
         <>
           <BreakCell viewModel={viewModel} />
           <View style={styles.divider} />
@@ -140,10 +137,10 @@ export function FigureRow({
 }
 
 const styles = StyleSheet.create({
-  row: {height: ROW_HEIGHTS.figures, flexDirection: 'row', padding: 0},
-  cell: {flexGrow: 1, flexShrink: 1, flexBasis: 64, justifyContent: 'center'},
-  breakCell: {flexBasis: 88},
-  remainingCell: {flexBasis: 98},
+  row: {flexDirection: 'row', padding: 0},
+  cell: {flex: 1, justifyContent: 'center'},
+  breakCell: {minWidth: 86},
+  remainingCell: {minWidth: 100},
   divider: {width: 1, marginVertical: 10, backgroundColor: colors.border},
   pendingPoints: {marginTop: spacing.sm},
 });

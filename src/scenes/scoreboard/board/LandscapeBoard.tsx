@@ -29,7 +29,7 @@ export function LandscapeBoard({viewModel, layout}: BoardProps): ReactElement {
             <FollowUpChips viewModel={viewModel} isDense />
           )}
         </ScoreboardHeader>
-        <FigureRow viewModel={viewModel} showsBreak />
+        <FigureRow viewModel={viewModel} layout={layout} />
         <TableArea viewModel={viewModel} layout={layout} />
         <FoulBar viewModel={viewModel} />
       </View>

@@ -10,6 +10,9 @@ import {FittedText} from './FittedText';
 import {PersonalBestBadge} from './PersonalBestBadge';
 import type {BoardProps} from './types';
 
+/** Reserved for the lines that come and go, so that the score stays in place. */
+const SLOT_HEIGHT = 22;
+
 export function PlayerPanel({
   player,
   viewModel,
@@ -22,6 +25,7 @@ export function PlayerPanel({
   const isCelebrated = frame.winner === player || personalBest !== null;
   const seatedVariant = isCelebrated ? 'gold' : 'plain';
   const color = isAtTable || isCelebrated ? 'text' : 'textMuted';
+  const lineCount = layout.variant === 'landscape' ? 2 : 1;
   const snookers = getSnookersNeeded(frame);
 
   return (
@@ -42,6 +46,7 @@ export function PlayerPanel({
         variant="heading"
         color={color}
         align="center"
+        numberOfLines={lineCount}
         style={styles.name}>
         {names[player]}
       </FittedText>
@@ -66,12 +71,13 @@ export function PlayerPanel({
           {matchState.framesWon[player]}
         </Text>
       </View>
-      <View style={styles.snookersSlot}>
+      <View style={[styles.snookersSlot, {height: lineCount * SLOT_HEIGHT}]}>
         {snookers?.player === player && (
           <FittedText
             testID="snookers-needed"
             variant="captionStrong"
             color="alert"
+            numberOfLines={lineCount}
             align="center">
             {t('scoreboard.panel.snookersNeeded', {count: snookers.count})}
           </FittedText>
@@ -83,7 +89,11 @@ export function PlayerPanel({
 
 const styles = StyleSheet.create({
   panel: {flex: 1, justifyContent: 'center', padding: 0},
-  badgeSlot: {height: 22, alignItems: 'center', justifyContent: 'flex-end'},
+  badgeSlot: {
+    height: SLOT_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   name: {paddingHorizontal: spacing.sm, marginTop: 2},
   // Digits have no descenders, so the line's own spacing is surplus.
   score: {marginVertical: -spacing.xs},
@@ -93,5 +103,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
   },
-  snookersSlot: {height: 22},
+  snookersSlot: {paddingHorizontal: spacing.sm},
 });

@@ -5,7 +5,6 @@ import {FollowUpChips} from '../controls/FollowUpChips';
 import {FoulBar} from '../controls/FoulBar';
 import {TableArea} from '../controls/TableArea';
 import {EndTurnButton, UndoButton} from '../controls/TurnButtons';
-import {ROW_HEIGHTS} from '../layout';
 import {styles} from '../styles';
 import {BallOnStatus} from './BallOnStatus';
 import {BreakRow} from './BreakRow';
@@ -17,7 +16,7 @@ import type {BoardProps} from './types';
 export function PortraitBoard({viewModel, layout}: BoardProps): ReactElement {
   const {frame} = viewModel;
   const gap = layout.rowGap;
-  const isCompact = layout.variant === 'compact';
+
   return (
     <View style={[styles.portrait, {gap}]}>
       <ScoreboardHeader viewModel={viewModel} />
@@ -31,9 +30,13 @@ export function PortraitBoard({viewModel, layout}: BoardProps): ReactElement {
           />
         ))}
       </View>
-      <FigureRow viewModel={viewModel} showsBreak={isCompact} />
-      {!isCompact && <BreakRow viewModel={viewModel} />}
-      <View style={{gap, height: ROW_HEIGHTS.status + gap + layout.padHeight}}>
+      <FigureRow viewModel={viewModel} layout={layout} />
+      {layout.variant === 'portrait' && <BreakRow viewModel={viewModel} />}
+      <View
+        style={{
+          gap,
+          height: layout.rowHeights.status + gap + layout.padHeight,
+        }}>
         {frame.phase === 'playing' && (
           <View style={styles.statusRow}>
             {frame.positionBeforeFoul ? (
@@ -46,9 +49,13 @@ export function PortraitBoard({viewModel, layout}: BoardProps): ReactElement {
         <TableArea viewModel={viewModel} layout={layout} />
       </View>
       <FoulBar viewModel={viewModel} />
-      <View style={styles.actionRow}>
-        <UndoButton viewModel={viewModel} />
-        <EndTurnButton viewModel={viewModel} style={styles.flexible} />
+      <View style={[styles.actionRow, {height: layout.rowHeights.actions}]}>
+        <UndoButton viewModel={viewModel} style={styles.portraitUndo} />
+        <EndTurnButton
+          viewModel={viewModel}
+          size="large"
+          style={styles.portraitEndTurn}
+        />
       </View>
     </View>
   );

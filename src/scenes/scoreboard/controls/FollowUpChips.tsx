@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.raised,
   },
-  denseChip: {flexBasis: 0, minWidth: sizes.touchTarget, paddingHorizontal: 0},
+  denseChip: {flexBasis: 0, minWidth: sizes.touchTarget, paddingHorizontal: 1},
   label: {lineHeight: 15},
 });

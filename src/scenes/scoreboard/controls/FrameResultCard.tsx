@@ -46,7 +46,7 @@ export function FrameResultCard({
       style={cardStyles.card}>
       <View accessible aria-live="polite" style={cardStyles.row}>
         <View style={styles.trophy}>
-          <Icon name="trophy" size={28} color="gold" />
+          <Icon name="trophy" size={24} color="gold" />
         </View>
         <View style={cardStyles.flexible}>
           <FittedText variant="heading" color="gold" numberOfLines={2}>
@@ -87,8 +87,8 @@ export function FrameResultCard({
 
 const styles = StyleSheet.create({
   trophy: {
-    width: 52,
-    height: 52,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

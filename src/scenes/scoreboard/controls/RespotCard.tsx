@@ -14,9 +14,9 @@ export function RespotCard({viewModel}: ViewModelProps): ReactElement {
   return (
     <Card variant="cloth" style={cardStyles.card}>
       <View style={cardStyles.row}>
-        <Ball value={BLACK} size={48} label={BLACK} />
+        <Ball value={BLACK} size={44} label={BLACK} />
         <View style={cardStyles.flexible}>
-          <FittedText role="heading" variant="headline">
+          <FittedText role="heading" variant="heading">
             {t('scoreboard.shots.respotBlack')}
           </FittedText>
           <FittedText color="textOnCloth">
