@@ -20,9 +20,9 @@ type community struct {
 	venueID uuid.UUID
 }
 
-func newCommunity(t *testing.T) community {
+func newCommunity(t *testing.T, options ...apitest.Option) community {
 	t.Helper()
-	server := apitest.NewServer(t)
+	server := apitest.NewServer(t, options...)
 	return community{server: server, viewer: server.CreateUser("Alex"), venueID: server.InsertVenue(apitest.Sheffield)}
 }
 

@@ -10,15 +10,13 @@ import (
 	"framecall/server/internal/clock"
 	"framecall/server/internal/geo"
 	"framecall/server/internal/pagination"
+	"framecall/server/internal/venue"
 )
 
 const summaryColumns = `users.id, users.display_name, users.skill,
 	(SELECT max(points) FROM breaks WHERE owner_id = users.id AND NOT deleted) AS best_break`
 
-var (
-	areaPosition  = geo.Columns{Lat: "users.area_lat", Lng: "users.area_lng"}
-	venuePosition = geo.Columns{Lat: "venues.lat", Lng: "venues.lng"}
-)
+var areaColumns = geo.Columns{Lat: "users.area_lat", Lng: "users.area_lng"}
 
 // Summary is a player in a list.
 type Summary struct {
@@ -60,7 +58,7 @@ func (s *Service) Search(
 		SELECT users.id FROM users WHERE users.open_to_play AND ?
 		UNION
 		SELECT users.id FROM users JOIN venues ON venues.id = users.home_venue_id WHERE users.open_to_play AND ?)`,
-		areaPosition.Within(circle), venuePosition.Within(circle))
+		areaColumns.Within(circle), venue.PositionColumns.Within(circle))
 	return findSummaries(query, request)
 }
 

@@ -39,9 +39,10 @@ func (s *Service) CreateDeliveries(tx *gorm.DB, userID uuid.UUID, event realtime
 	}
 	now := s.clock.Now()
 	var deliveryIDs []uuid.UUID
+	// The row lock keeps a concurrent sign-out from failing the sender's request.
 	err := tx.Raw(`
 		INSERT INTO push_deliveries (session_id, event_type, event_id, from_id, created_at, retry_at)
-		SELECT session_id, ?, ?, ?, ?, ? FROM push_tokens WHERE user_id = ?
+		SELECT session_id, ?, ?, ?, ?, ? FROM push_tokens WHERE user_id = ? FOR KEY SHARE
 		RETURNING id`,
 		event.Type, event.ID, event.FromID, now, now.Add(AcknowledgementTimeout), userID,
 	).Scan(&deliveryIDs).Error

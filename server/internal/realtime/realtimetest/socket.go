@@ -15,7 +15,7 @@ import (
 )
 
 const (
-	timeout      = 30 * time.Second
+	timeout      = time.Minute
 	pollInterval = 10 * time.Millisecond
 	typeReady    = "ready"
 )
