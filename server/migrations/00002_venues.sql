@@ -16,8 +16,8 @@ CREATE TABLE venues (
     created_at        timestamptz NOT NULL DEFAULT now()
 );
 
--- Serves the bounding box of the nearby search.
-CREATE INDEX venues_position_idx ON venues (lat, lng);
+-- Lets the nearby search rank the venues in a bounding box without reading their rows.
+CREATE INDEX venues_position_idx ON venues (lat, lng) INCLUDE (id);
 CREATE INDEX venues_added_by_idx ON venues (added_by) WHERE added_by IS NOT NULL;
 
 -- Links each imported record to its venue.

@@ -25,12 +25,15 @@ func (c Columns) DistanceKm(center Point) clause.Expr {
 	return gorm.Expr(distance, center.Lat, math.Cos(toRadians(center.Lat)), center.Lng)
 }
 
-// Within returns the condition that the columns lie inside circle. Its
-// bounding box lets PostgreSQL use a B-tree index on (Lat, Lng).
+// InBoundingBox returns the condition that the columns lie inside box, which
+// a B-tree index on (Lat, Lng) can serve.
+func (c Columns) InBoundingBox(box BoundingBox) clause.Expr {
+	condition := fmt.Sprintf("%s BETWEEN ? AND ? AND %s BETWEEN ? AND ?", c.Lat, c.Lng)
+	return gorm.Expr(condition, box.MinLat, box.MaxLat, box.MinLng, box.MaxLng)
+}
+
+// Within returns the condition that the columns lie inside circle. It includes
+// the circle's bounding box, so that an index applies.
 func (c Columns) Within(circle Circle) clause.Expr {
-	box := circle.BoundingBox()
-	return gorm.Expr(
-		fmt.Sprintf("(%s BETWEEN ? AND ? AND %s BETWEEN ? AND ? AND ? <= ?)", c.Lat, c.Lng),
-		box.MinLat, box.MaxLat, box.MinLng, box.MaxLng, c.DistanceKm(circle.Center), circle.RadiusKm,
-	)
+	return gorm.Expr("(? AND ? <= ?)", c.InBoundingBox(circle.BoundingBox()), c.DistanceKm(circle.Center), circle.RadiusKm)
 }

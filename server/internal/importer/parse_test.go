@@ -16,6 +16,7 @@ func TestParseRejectsUnreadableFile(t *testing.T) {
 		{"missing column", "name,lat\nAce,53.38", "header row that has the columns name, lat and lng"},
 		{"repeated column", "name,lat,lng,lon\nAce,53.38,-1.47,-1.48", "columns 3 and 4 both hold lng"},
 		{"unclosed quote", "name,lat,lng\n\"Ace,53.38,-1.47\nRegal,53.39,-1.48", "line 2"},
+		{"invalid byte after UTF-8 BOM", "\xef\xbb\xbfname,lat,lng\nAce\xff,53.38,-1.47", "invalid UTF-8"},
 		{"truncated JSON", `{"elements": [`, "parse JSON"},
 		{"unknown JSON", `{"venues": []}`, "neither Overpass"},
 		{"Overpass timeout", `{"elements": [], "remark": "runtime error: Query timed out"}`, "Query timed out"},

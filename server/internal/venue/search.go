@@ -21,17 +21,27 @@ type Nearby struct {
 
 // Search returns one page of the venues inside area, nearest first.
 func (s *Service) Search(ctx context.Context, area geo.Circle, request pagination.Request) (pagination.Page[Nearby], error) {
-	page, err := pagination.FindPage[Nearby](selectNearby(s.db.WithContext(ctx), area), request)
+	// FindPage reads one row beyond the page.
+	rowCount := request.Offset + request.Limit + 1
+	page, err := pagination.FindPage[Nearby](selectNearest(s.db.WithContext(ctx), area, rowCount), request)
 	if err != nil {
 		return page, fmt.Errorf("search venues: %w", err)
 	}
 	return page, nil
 }
 
-// selectNearby breaks ties by ID, so that pages neither repeat nor omit a venue.
-func selectNearby(db *gorm.DB, area geo.Circle) *gorm.DB {
-	return db.Model(&Venue{}).
-		Select("venues.*, ? AS distance_km", PositionColumns.DistanceKm(area.Center)).
-		Where(PositionColumns.Within(area)).
-		Order("distance_km, id")
+// selectNearest selects up to rowCount venues inside area. It ranks them from
+// the position index alone, and reads only the rows that it returns. The ID
+// breaks ties, so that pages neither repeat nor omit a venue.
+func selectNearest(db *gorm.DB, area geo.Circle, rowCount int) *gorm.DB {
+	ranking := db.Table("venues").
+		Select("id, ? AS distance_km", PositionColumns.DistanceKm(area.Center)).
+		Where(PositionColumns.InBoundingBox(area.BoundingBox())).
+		Order("distance_km, id").
+		Limit(rowCount)
+	return db.Table("(?) AS ranking", ranking).
+		Select("venues.*, distance_km").
+		Joins("JOIN venues USING (id)").
+		Where("distance_km <= ?", area.RadiusKm).
+		Order("distance_km, ranking.id")
 }
