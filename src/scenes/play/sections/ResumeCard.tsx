@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {Badge} from 'components/Badge';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
@@ -9,9 +9,10 @@ import {joinDetails} from 'i18n/format';
 import {styles} from '../styles';
 import type {ResumableMatch} from '../usePlayViewModel';
 
-// Beyond these limits the names do not fit beside the scores on a small phone.
+// Beyond these limits the names do not fit beside the scores.
 const MAX_INLINE_NAME_LENGTH = 4;
 const MAX_INLINE_SCORE = 99;
+const MIN_INLINE_WINDOW_WIDTH = 390;
 
 export function ResumeCard({
   kind,
@@ -21,8 +22,10 @@ export function ResumeCard({
 }: ResumableMatch): ReactElement {
   const {t} = useTranslation();
   const {currentFrame, framesWon} = state;
+  const {width, fontScale} = useWindowDimensions();
   const isRemote = kind === 'remote';
   const hasInlineNames =
+    width / fontScale >= MIN_INLINE_WINDOW_WIDTH &&
     Math.max(match.ownerName.length, match.opponentName.length) <=
       MAX_INLINE_NAME_LENGTH &&
     Math.max(currentFrame.scores.owner, currentFrame.scores.opponent) <=
