@@ -28,7 +28,6 @@ type Handlers struct {
 	*SyncHandler
 	*VenueHandler
 	*CommunityHandler
-	unwritten
 }
 
 // RouterConfig holds what NewRouter needs.
@@ -57,7 +56,7 @@ func NewRouter(config RouterConfig) (http.Handler, error) {
 		return nil, fmt.Errorf("parse TRUSTED_PROXIES: %w", err)
 	}
 
-	router.Use(logRequests(config.Logger), gin.CustomRecoveryWithWriter(nil, respondToPanic))
+	router.Use(logRequests(config.Logger))
 	if len(config.AllowedOrigins) > 0 {
 		policy := newCORSPolicy(config.AllowedOrigins)
 		if err := policy.Validate(); err != nil {
@@ -67,10 +66,13 @@ func NewRouter(config RouterConfig) (http.Handler, error) {
 	}
 
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, errUnknownOperation) })
-	router.GET("/ws", gin.WrapH(config.Socket))
+	recoverPanics := gin.CustomRecoveryWithWriter(nil, respondToPanic)
+	router.GET("/ws", recoverPanics, gin.WrapH(config.Socket))
 	operations := router.Group("",
 		limitRequests,
 		gzip.Gzip(gzip.BestSpeed, gzip.WithMinLength(minCompressedBytes)),
+		// After gzip, whose deferred cleanup would otherwise send status 200 during a panic.
+		recoverPanics,
 		validateRequests(config.Document, config.Auth),
 	)
 	registerOperations(operations, config.Handlers)

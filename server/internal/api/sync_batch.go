@@ -23,11 +23,11 @@ type uploadResult[R record.Record] struct {
 // returns one result for each element, in order.
 func uploadBatch[R record.Record](
 	ctx context.Context,
-	batch schema.Batch,
+	decoder schema.BatchDecoder,
 	elements []json.RawMessage,
 	store func(context.Context, uuid.UUID, []R) ([]record.Result[R], error),
 ) ([]uploadResult[R], error) {
-	items, err := schema.DecodeBatch[R](batch, elements)
+	items, err := schema.DecodeBatch[R](decoder, elements)
 	if err != nil {
 		return nil, err
 	}

@@ -20,7 +20,7 @@ type SyncHandler struct {
 
 // PutMatches implements PUT /sync/matches.
 func (h *SyncHandler) PutMatches(ctx context.Context, request openapi.PutMatchesRequestObject) (openapi.PutMatchesResponseObject, error) {
-	results, err := uploadBatch(ctx, h.Document.FindBatch("MatchBatch", "matches"), request.Body.Matches, h.Records.PutMatches)
+	results, err := uploadBatch(ctx, h.Document.NewBatchDecoder("MatchBatch", "matches"), request.Body.Matches, h.Records.PutMatches)
 	if err != nil {
 		return nil, err
 	}
@@ -33,7 +33,7 @@ func (h *SyncHandler) PutMatches(ctx context.Context, request openapi.PutMatches
 
 // PutBreaks implements PUT /sync/breaks.
 func (h *SyncHandler) PutBreaks(ctx context.Context, request openapi.PutBreaksRequestObject) (openapi.PutBreaksResponseObject, error) {
-	results, err := uploadBatch(ctx, h.Document.FindBatch("BreakBatch", "breaks"), request.Body.Breaks, h.Records.PutBreaks)
+	results, err := uploadBatch(ctx, h.Document.NewBatchDecoder("BreakBatch", "breaks"), request.Body.Breaks, h.Records.PutBreaks)
 	if err != nil {
 		return nil, err
 	}

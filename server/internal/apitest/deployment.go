@@ -84,7 +84,7 @@ func newDeployment(tb testing.TB, databaseURL string, clk clock.Clock, options [
 // CreateUser returns a new signed-in club player from the UK who is open to play.
 func (d *Deployment) CreateUser(displayName string) *User {
 	d.tb.Helper()
-	user := d.CreateSession(strings.ToLower(rand.Text()) + "@example.com")
+	user := d.CreateSession(generateEmail())
 	profile := Object{"displayName": displayName, "country": "UK", "skill": "club", "openToPlay": true}
 	user.Put("/me", profile).RequireStatus(http.StatusOK)
 	return user
@@ -139,4 +139,8 @@ func WaitUntil(tb testing.TB, description string, condition func() bool) {
 		}
 		time.Sleep(waitPollInterval)
 	}
+}
+
+func generateEmail() string {
+	return strings.ToLower(rand.Text()) + "@example.com"
 }

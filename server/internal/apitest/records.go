@@ -38,6 +38,11 @@ func NewMatch(frameCount int, updatedAt time.Time) record.MatchRecord {
 	return record.MatchRecord{Metadata: newMetadata(uuid.New(), updatedAt), Match: match}
 }
 
+// NewActiveMatch returns a match in progress.
+func NewActiveMatch(updatedAt time.Time) record.ActiveMatch {
+	return record.ActiveMatch{ID: uuid.New(), MatchBase: NewMatch(3, updatedAt).Match.MatchBase, UpdatedAt: updatedAt}
+}
+
 // NewBreak returns a break that was entered by hand on the date of updatedAt.
 func NewBreak(points int, updatedAt time.Time) record.BreakRecord {
 	date := pgtype.Date{Time: updatedAt.UTC().Truncate(24 * time.Hour), Valid: true}

@@ -11,10 +11,11 @@ import (
 	"framecall/server/internal/apperror"
 )
 
-// Batch is the schema of the record array in a batch operation's body.
-type Batch struct {
-	field string
-	array *openapi3.Schema
+// BatchDecoder decodes the record array of one batch request.
+type BatchDecoder struct {
+	field       string
+	arraySchema *openapi3.Schema
+	shots       *shotEncoder
 }
 
 // BatchItem is one element of a batch: a decoded record, or the reason for its refusal.
@@ -24,19 +25,23 @@ type BatchItem[Record any] struct {
 	Refusal *apperror.Error
 }
 
-// FindBatch returns the array property field of the component schema schemaName.
-func (d *Document) FindBatch(schemaName, field string) Batch {
-	return Batch{field: field, array: d.Components.Schemas[schemaName].Value.Properties[field].Value}
+// NewBatchDecoder returns a decoder for the array property field of the component schema schemaName.
+func (d *Document) NewBatchDecoder(schemaName, field string) BatchDecoder {
+	return BatchDecoder{
+		field:       field,
+		arraySchema: d.Components.Schemas[schemaName].Value.Properties[field].Value,
+		shots:       newShotEncoder(d),
+	}
 }
 
 // DecodeBatch validates and decodes each element on its own. It fails as a whole
 // only if the array is missing or too long, or if an element has no valid ID.
-func DecodeBatch[Record any](batch Batch, elements []json.RawMessage) ([]BatchItem[Record], error) {
+func DecodeBatch[Record any](decoder BatchDecoder, elements []json.RawMessage) ([]BatchItem[Record], error) {
 	if elements == nil {
-		return nil, newFieldError(batch.field, "an array is required")
+		return nil, newFieldError(decoder.field, "an array is required")
 	}
-	if maxItems := *batch.array.MaxItems; uint64(len(elements)) > maxItems {
-		return nil, newFieldError(batch.field, fmt.Sprintf("maximum number of items is %d", maxItems))
+	if maxItems := *decoder.arraySchema.MaxItems; uint64(len(elements)) > maxItems {
+		return nil, newFieldError(decoder.field, fmt.Sprintf("maximum number of items is %d", maxItems))
 	}
 
 	items := make([]BatchItem[Record], len(elements))
@@ -44,26 +49,40 @@ func DecodeBatch[Record any](batch Batch, elements []json.RawMessage) ([]BatchIt
 		var members map[string]any
 		if err := json.Unmarshal(element, &members); err != nil {
 			_, reason := findCause(err)
-			return nil, newFieldError(fmt.Sprintf("%s.%d", batch.field, index), reason)
+			return nil, newFieldError(fmt.Sprintf("%s.%d", decoder.field, index), reason)
 		}
 		idText, _ := members["id"].(string)
 		id, err := uuid.Parse(idText)
 		if err != nil {
-			return nil, newFieldError(fmt.Sprintf("%s.%d.id", batch.field, index), "a UUID is required")
+			return nil, newFieldError(fmt.Sprintf("%s.%d.id", decoder.field, index), "a UUID is required")
 		}
 		items[index].ID = id
-		items[index].Refusal = bindRecord(batch.array.Items.Value, members, &items[index].Record)
+		items[index].Refusal = decoder.bindRecord(members, &items[index].Record)
 	}
 	return items, nil
 }
 
-func bindRecord(recordSchema *openapi3.Schema, members map[string]any, destination any) *apperror.Error {
-	if err := recordSchema.VisitJSON(members); err != nil {
+func (d BatchDecoder) bindRecord(members map[string]any, destination any) *apperror.Error {
+	// The shot encoder validates a match's shots, so the record's schema sees empty frames.
+	match, _ := members["match"].(map[string]any)
+	frames, _ := match["frameShots"].([]any)
+	encodedFrames := make([]any, len(frames))
+	for index, frame := range frames {
+		encoded, refusal := d.shots.encodeFrame(frame, fmt.Sprintf("match.frameShots.%d", index))
+		if refusal != nil {
+			return refusal
+		}
+		frames[index], encodedFrames[index] = []any{}, encoded
+	}
+
+	if err := d.arraySchema.Items.Value.VisitJSON(members); err != nil {
 		return DescribeError(err)
 	}
 	if path, isFound := findNUL(members); isFound {
 		return newNULError(path)
 	}
+
+	copy(frames, encodedFrames)
 	if err := runtime.BindJSONValue(members, destination); err != nil {
 		return DescribeError(err)
 	}

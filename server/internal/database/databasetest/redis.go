@@ -38,14 +38,18 @@ func NewRedisNamespace(tb testing.TB) string {
 	tb.Helper()
 	namespace := "framecall-test:" + rand.Text()
 	client := OpenRedis(tb)
-	tb.Cleanup(func() {
-		ctx := context.Background()
-		keys := client.Scan(ctx, 0, "*"+namespace+"*", scanPageSize).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(tb, client.Del(ctx, keys.Val()).Err())
-		}
-		require.NoError(tb, keys.Err())
-		require.NoError(tb, client.SRem(ctx, "asynq:queues", namespace).Err())
-	})
+	tb.Cleanup(func() { DeleteRedisKeys(tb, client, namespace) })
 	return namespace
+}
+
+// DeleteRedisKeys removes everything that Redis holds for namespace.
+func DeleteRedisKeys(tb testing.TB, client *redis.Client, namespace string) {
+	tb.Helper()
+	ctx := context.Background()
+	keys := client.Scan(ctx, 0, "*"+namespace+"*", scanPageSize).Iterator()
+	for keys.Next(ctx) {
+		require.NoError(tb, client.Del(ctx, keys.Val()).Err())
+	}
+	require.NoError(tb, keys.Err())
+	require.NoError(tb, client.SRem(ctx, "asynq:queues", namespace).Err())
 }
