@@ -73,12 +73,10 @@ test('a new venue is saved where its pin is dragged', async ({page}) => {
   await page.getByTestId('venue-name').fill('Canyon Cue Club');
   await searchPosition(page, position);
 
-  await page
-    .getByTestId('editable-marker')
-    .dragTo(page.getByTestId('map'), {
-      targetPosition: {x: 60, y: 40},
-      steps: 20,
-    });
+  await page.getByTestId('editable-marker').dragTo(page.getByTestId('map'), {
+    targetPosition: {x: 60, y: 40},
+    steps: 20,
+  });
   const request = page.waitForRequest(/\/venues$/);
   await page.getByTestId('save-venue').click();
 

@@ -56,7 +56,7 @@ function defineSearchState(
 }
 
 defineSearchState('venues-loading', 'S1', 'skeleton', suspendRequest);
-defineSearchState('venues-error', 'S1', 'retry-banner', failRequest);
+defineSearchState('venues-error', 'S1', 'retry', failRequest);
 defineSearchState('venues-empty', 'IV27', 'add-first-venue');
 defineSearchState('venues-unknown-postcode', 'ZZ99 9ZZ', 'venue-row');
 defineSearchState('venues-other-country', '10115', 'use-alternative-district');

@@ -12,7 +12,7 @@ export const venues: typeof english = {
   },
   empty: {
     title: 'Hier gibt es noch keine Clubs – trag den ersten ein',
-    message: 'Oder wähle einen größeren Umkreis.',
+    message: 'Oder vergrößere den Umkreis.',
   },
   offline: {
     message: 'Diese Clubs hast du dir schon angesehen.',
@@ -101,7 +101,7 @@ export const venues: typeof english = {
     country: 'Land',
     pin: 'Markierung auf der Karte',
     pinHint: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
-    pinSetHint: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
+    pinSetHint: 'Markiert. Auf der Karte lässt sich das verschieben.',
     tables: 'Snookertische (optional)',
     tablesPlaceholder: 'Wie viele?',
     phone: 'Telefon (optional)',

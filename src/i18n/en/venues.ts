@@ -95,7 +95,7 @@ export const venues = {
     country: 'Country',
     pin: 'Pin on the map',
     pinHint: 'Set the pin: tap the map, enter a postcode or use your location.',
-    pinSetHint: 'Pin set. Drag it or tap the map to adjust it.',
+    pinSetHint: 'Pin set. On the map, drag it or tap to move it.',
     tables: 'Snooker tables (optional)',
     tablesPlaceholder: 'How many?',
     phone: 'Phone (optional)',

@@ -4,6 +4,16 @@ import {sizes, spacing} from 'theme';
 export const styles = StyleSheet.create({
   listHeader: {gap: spacing.md, paddingBottom: spacing.md},
   listFooter: {paddingVertical: spacing.sm},
+  notice: {gap: spacing.md, padding: spacing.md},
+  noticeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  noticeTexts: {flex: 1},
+  illustration: {
+    width: 96,
+    height: 76,
+    alignItems: 'center',
+    justifyContent: 'center',
+    transform: [{scale: 0.55}],
+  },
   marker: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -33,11 +33,9 @@ test.each([
 ] as const)(
   'reports the permission %s as allowed: %s',
   async (status, expected) => {
-    jest
-      .mocked(notifee.requestPermission)
-      .mockResolvedValueOnce({
-        authorizationStatus: AuthorizationStatus[status],
-      } as NotificationSettings);
+    jest.mocked(notifee.requestPermission).mockResolvedValueOnce({
+      authorizationStatus: AuthorizationStatus[status],
+    } as NotificationSettings);
 
     expect(await notifications.requestPermission()).toBe(expected);
   },
