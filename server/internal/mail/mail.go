@@ -48,6 +48,7 @@ func NewSMTPSender(settings config.SMTP) (*SMTPSender, error) {
 	}
 
 	options := []gomail.Option{gomail.WithPort(settings.Port), gomail.WithTimeout(smtpTimeout)}
+	authType := gomail.SMTPAuthAutoDiscover
 	switch settings.TLSMode {
 	case "starttls":
 		options = append(options, gomail.WithTLSPolicy(gomail.TLSMandatory))
@@ -55,12 +56,14 @@ func NewSMTPSender(settings config.SMTP) (*SMTPSender, error) {
 		options = append(options, gomail.WithSSL())
 	case "none":
 		options = append(options, gomail.WithTLSPolicy(gomail.NoTLS))
+		// Without TLS, discovery rules out PLAIN, which is all that most local relays offer.
+		authType = gomail.SMTPAuthPlainNoEnc
 	default:
 		return nil, fmt.Errorf("SMTP_TLS is %q, expected starttls, tls or none", settings.TLSMode)
 	}
 	if settings.Username != "" {
 		options = append(options,
-			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithSMTPAuth(authType),
 			gomail.WithUsername(settings.Username),
 			gomail.WithPassword(settings.Password),
 		)

@@ -28,6 +28,16 @@ func TestMessageArrivesUnchanged(t *testing.T) {
 	assert.Equal(t, []mail.Message{sampleMessage}, relay.ListMessages(sampleMessage.To))
 }
 
+func TestSenderAuthenticatesWithItsCredentials(t *testing.T) {
+	settings := mailtest.NewServer(t).Settings
+	settings.Username, settings.Password = mailtest.Username, "wrong"
+	require.ErrorContains(t, sendSampleMessage(t, settings), "535")
+
+	settings.Password = mailtest.Password
+
+	assert.NoError(t, sendSampleMessage(t, settings))
+}
+
 func TestTLSModesNeverFallBackToPlainText(t *testing.T) {
 	relay := mailtest.NewServer(t)
 

@@ -1,7 +1,6 @@
 package record
 
 import (
-	"bytes"
 	"crypto/sha256"
 	"encoding/json"
 	"fmt"
@@ -16,44 +15,24 @@ import (
 	"framecall/server/internal/apperror"
 )
 
-// insertBatchSize bounds the parameters of one INSERT, and the number of
-// distinct statements that each connection prepares.
-const insertBatchSize = 100
+const (
+	// insertBatchSize bounds the parameters of one INSERT, and the number of
+	// distinct statements that each connection prepares.
+	insertBatchSize = 100
+	// maxResultBytes bounds the stored records in one response. It allows a full
+	// batch of best-of-35 matches.
+	maxResultBytes = 16 << 20
+)
 
-// Record is implemented by *MatchRecord and *BreakRecord.
-type Record interface {
-	// Validate checks what the OpenAPI schema cannot express. It returns nil for a valid record.
-	Validate() *apperror.Error
-	getMetadata() *Metadata
-	convertToTombstone()
-}
-
-func (m *Metadata) getMetadata() *Metadata { return m }
-
-// Result is the outcome of one uploaded record.
-type Result[R Record] struct {
-	// IsAccepted is true for a stored upload and for its retries, and false if the stored record won.
-	IsAccepted bool
-	// Stored is nil unless the stored record differs from the upload.
-	Stored R
-}
-
-// upload tracks one record through its batch.
-type upload[R Record] struct {
-	record R
-	// hasDeletedMatch marks a break that its match's tombstone covers.
-	hasDeletedMatch bool
-	// isAltered means that the server clamped a time or cleared a reference.
-	isAltered  bool
-	isAccepted bool
-	isWritten  bool
-}
+var errResultsTooLarge = apperror.New(apperror.TooLarge, "body_too_large", "the stored records of this batch exceed 16 MiB: send fewer records")
 
 // batch merges uploaded records of one type with the stored ones, inside one transaction.
 type batch[R Record] struct {
 	tx      *gorm.DB
 	ownerID uuid.UUID
 	uploads []*upload[R]
+	// currentByID holds the metadata that is stored for each uploaded ID. write sets it.
+	currentByID map[uuid.UUID]*Metadata
 }
 
 // beginBatch locks the owner, which serializes their writers.
@@ -80,15 +59,14 @@ func beginBatch[R Record](tx *gorm.DB, ownerID uuid.UUID, records []R) (*batch[R
 
 // write stores the uploads that win against the stored records, and returns them.
 func (b *batch[R]) write(now time.Time) ([]R, error) {
-	current, err := b.loadMetadata()
-	if err != nil {
+	if err := b.loadMetadata(); err != nil {
 		return nil, err
 	}
 	for _, upload := range b.uploads {
 		metadata := upload.record.getMetadata()
-		upload.resolve(current[metadata.ID], now)
+		upload.resolve(b.currentByID[metadata.ID], now)
 		if upload.isWritten {
-			current[metadata.ID] = metadata
+			b.currentByID[metadata.ID] = metadata
 		}
 	}
 
@@ -96,7 +74,7 @@ func (b *batch[R]) write(now time.Time) ([]R, error) {
 	var winners []R
 	for _, upload := range b.uploads {
 		metadata := upload.record.getMetadata()
-		if current[metadata.ID] == metadata {
+		if b.currentByID[metadata.ID] == metadata {
 			winners = append(winners, upload.record)
 		} else if upload.isWritten {
 			upload.isAltered = true
@@ -105,39 +83,22 @@ func (b *batch[R]) write(now time.Time) ([]R, error) {
 	return winners, upsertRecords(b.tx, b.ownerID, winners)
 }
 
-// loadMetadata returns the stored metadata of each uploaded ID, or zero metadata for a new one.
-func (b *batch[R]) loadMetadata() (map[uuid.UUID]*Metadata, error) {
+// loadMetadata fills currentByID. A new ID gets zero metadata.
+func (b *batch[R]) loadMetadata() error {
 	ids := make([]uuid.UUID, len(b.uploads))
-	metadataByID := make(map[uuid.UUID]*Metadata, len(b.uploads))
+	b.currentByID = make(map[uuid.UUID]*Metadata, len(b.uploads))
 	for index, upload := range b.uploads {
 		ids[index] = upload.record.getMetadata().ID
-		metadataByID[ids[index]] = &Metadata{}
+		b.currentByID[ids[index]] = &Metadata{}
 	}
 	var rows []*Metadata
 	if err := selectOwned(b.tx, b.ownerID, ids).Model([]R{}).Find(&rows).Error; err != nil {
-		return nil, fmt.Errorf("load stored metadata: %w", err)
+		return fmt.Errorf("load stored metadata: %w", err)
 	}
 	for _, row := range rows {
-		metadataByID[row.ID] = row
+		b.currentByID[row.ID] = row
 	}
-	return metadataByID, nil
-}
-
-// resolve decides whether the upload replaces stored. A deletion wins at any
-// time and is final, so the outcome does not depend on the order of arrival.
-func (u *upload[R]) resolve(stored *Metadata, now time.Time) {
-	metadata := u.record.getMetadata()
-	if u.hasDeletedMatch {
-		u.record.convertToTombstone()
-	}
-	next, isNewer := stored.Next(metadata.UpdatedAt, now)
-	isRetry := bytes.Equal(stored.UploadHash, metadata.UploadHash)
-	u.isWritten = !stored.Deleted && (isNewer || metadata.Deleted)
-	u.isAccepted = (u.isWritten || isRetry) && !u.hasDeletedMatch
-	if !next.UpdatedAt.Equal(metadata.UpdatedAt) {
-		u.isAltered = true
-	}
-	metadata.Version = next
+	return nil
 }
 
 // collectResults calls load for the stored records that differ from their upload.
@@ -145,16 +106,21 @@ func (b *batch[R]) collectResults(load func(query *gorm.DB) ([]R, error)) ([]Res
 	results := make([]Result[R], len(b.uploads))
 	var differingIDs []uuid.UUID
 	resultIndexes := map[uuid.UUID][]int{}
+	resultBytes := 0
 	for index, upload := range b.uploads {
 		results[index].IsAccepted = upload.isAccepted
 		if upload.isAltered || !upload.isAccepted {
 			id := upload.record.getMetadata().ID
 			differingIDs = append(differingIDs, id)
 			resultIndexes[id] = append(resultIndexes[id], index)
+			resultBytes += b.currentByID[id].ByteCount
 		}
 	}
 	if len(differingIDs) == 0 {
 		return results, nil
+	}
+	if resultBytes > maxResultBytes {
+		return nil, errResultsTooLarge
 	}
 
 	storedRecords, err := load(selectOwned(b.tx, b.ownerID, differingIDs))

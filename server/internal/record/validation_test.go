@@ -135,9 +135,25 @@ func TestEmptyBatchHasNoResults(t *testing.T) {
 
 func TestBestOf35WithLongFramesFitsTheLimits(t *testing.T) {
 	_, alex, now := startWithUser(t)
-	match := apitest.NewMatch(35, now)
+
+	assert.Equal(t, openapi.UploadStatusAccepted, alex.UploadMatches(newLongestMatch(now))[0].Status)
+}
+
+func TestSmallBatchCannotRequestAnUnboundedResponse(t *testing.T) {
+	_, alex, now := startWithUser(t)
+	stored, older := newLongestMatch(now), apitest.NewMatch(1, now.Add(-time.Hour))
+	older.ID = stored.ID
+	alex.UploadMatches(stored)
+
+	response := alex.Put("/sync/matches", apitest.Object{"matches": slices.Repeat([]any{older}, 50)})
+
+	response.RequireError(http.StatusRequestEntityTooLarge, openapi.ErrorCodeBodyTooLarge)
+}
+
+// newLongestMatch returns a best-of-35 match with 400 shots in each frame.
+func newLongestMatch(updatedAt time.Time) record.MatchRecord {
+	match := apitest.NewMatch(35, updatedAt)
 	longFrame := json.RawMessage("[" + strings.Repeat(`{"kind":"foul","value":4},`, 399) + `{"kind":"endTurn"}]`)
 	match.Match.FrameShots = slices.Repeat([]json.RawMessage{longFrame}, 35)
-
-	assert.Equal(t, openapi.UploadStatusAccepted, alex.UploadMatches(match)[0].Status)
+	return match
 }

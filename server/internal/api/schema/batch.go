@@ -7,9 +7,13 @@ import (
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/runtime"
+	"golang.org/x/sync/errgroup"
 
 	"framecall/server/internal/apperror"
 )
+
+// maxConcurrentDecodes is the number of cores that one batch can use. Decoding is most of an upload's cost.
+const maxConcurrentDecodes = 4
 
 // BatchDecoder decodes the record array of one batch request.
 type BatchDecoder struct {
@@ -45,21 +49,29 @@ func DecodeBatch[Record any](decoder BatchDecoder, elements []json.RawMessage) (
 	}
 
 	items := make([]BatchItem[Record], len(elements))
+	var group errgroup.Group
+	group.SetLimit(maxConcurrentDecodes)
 	for index, element := range elements {
-		var members map[string]any
-		if err := json.Unmarshal(element, &members); err != nil {
-			_, reason := findCause(err)
-			return nil, newFieldError(fmt.Sprintf("%s.%d", decoder.field, index), reason)
-		}
-		idText, _ := members["id"].(string)
-		id, err := uuid.Parse(idText)
-		if err != nil {
-			return nil, newFieldError(fmt.Sprintf("%s.%d.id", decoder.field, index), "a UUID is required")
-		}
-		items[index].ID = id
-		items[index].Refusal = decoder.bindRecord(members, &items[index].Record)
+		group.Go(func() (err error) {
+			items[index], err = decodeItem[Record](decoder, index, element)
+			return err
+		})
 	}
-	return items, nil
+	return items, group.Wait()
+}
+
+func decodeItem[Record any](decoder BatchDecoder, index int, element json.RawMessage) (item BatchItem[Record], err error) {
+	var members map[string]any
+	if err := json.Unmarshal(element, &members); err != nil {
+		_, reason := findCause(err)
+		return item, newFieldError(fmt.Sprintf("%s.%d", decoder.field, index), reason)
+	}
+	idText, _ := members["id"].(string)
+	if item.ID, err = uuid.Parse(idText); err != nil {
+		return item, newFieldError(fmt.Sprintf("%s.%d.id", decoder.field, index), "a UUID is required")
+	}
+	item.Refusal = decoder.bindRecord(members, &item.Record)
+	return item, nil
 }
 
 func (d BatchDecoder) bindRecord(members map[string]any, destination any) *apperror.Error {

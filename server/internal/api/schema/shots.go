@@ -5,6 +5,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"strings"
+	"sync"
 
 	"github.com/getkin/kin-openapi/openapi3"
 
@@ -32,14 +33,12 @@ type shotKey struct {
 // holds about 40,000 shots but few distinct ones, so the results are cached.
 type shotEncoder struct {
 	frameSchema *openapi3.Schema
-	cache       map[shotKey][]byte
+	// cache maps a shotKey to the shot's JSON.
+	cache sync.Map
 }
 
 func newShotEncoder(document *Document) *shotEncoder {
-	return &shotEncoder{
-		frameSchema: document.Components.Schemas["FrameShots"].Value.Items.Value,
-		cache:       map[shotKey][]byte{},
-	}
+	return &shotEncoder{frameSchema: document.Components.Schemas["FrameShots"].Value.Items.Value}
 }
 
 // encodeFrame returns the JSON of one frame's shots. field is the frame's path, for errors.
@@ -65,8 +64,8 @@ func (e *shotEncoder) encodeShot(shot any) ([]byte, error) {
 	key.kind, _ = members["kind"].(string)
 	key.value, key.hasValue = members["value"].(float64)
 	isCacheable := len(members) == 1 || (len(members) == 2 && key.hasValue)
-	if encoded, isCached := e.cache[key]; isCacheable && isCached {
-		return encoded, nil
+	if encoded, isCached := e.cache.Load(key); isCacheable && isCached {
+		return encoded.([]byte), nil
 	}
 
 	if err := e.frameSchema.Items.Value.VisitJSON(shot); err != nil {
@@ -79,7 +78,7 @@ func (e *shotEncoder) encodeShot(shot any) ([]byte, error) {
 	}
 	encoded, err := json.Marshal(shot)
 	if err == nil && isCacheable {
-		e.cache[key] = encoded
+		e.cache.Store(key, encoded)
 	}
 	return encoded, err
 }

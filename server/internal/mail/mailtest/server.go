@@ -3,6 +3,7 @@ package mailtest
 
 import (
 	"bytes"
+	"encoding/base64"
 	"io"
 	"mime/quotedprintable"
 	"net"
@@ -25,7 +26,13 @@ const (
 	StatusUnknownRecipient = 550
 )
 
-// Server is an SMTP server without TLS or authentication.
+// The only credentials that a Server accepts.
+const (
+	Username = "framecall"
+	Password = "relay-password"
+)
+
+// Server is an SMTP server without TLS. Authentication is optional.
 type Server struct {
 	// Settings make a mail.SMTPSender deliver to this server.
 	Settings config.SMTP
@@ -105,6 +112,13 @@ func (s *Server) answerCommand(connection *textproto.Conn) error {
 		return err
 	}
 	switch verb, argument, _ := strings.Cut(line, " "); verb {
+	case "EHLO":
+		return connection.PrintfLine("250-ready\r\n250 AUTH PLAIN")
+	case "AUTH":
+		if argument != "PLAIN "+base64.StdEncoding.EncodeToString([]byte("\x00"+Username+"\x00"+Password)) {
+			return connection.PrintfLine("535 invalid credentials")
+		}
+		return connection.PrintfLine("235 authenticated")
 	case "RCPT":
 		// A real relay also repeats the address in its answer.
 		return connection.PrintfLine("%d %s", s.recordAttempt(), argument)
