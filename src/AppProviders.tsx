@@ -8,6 +8,8 @@ import {
 } from 'react-native-safe-area-context';
 import {ConfirmDialogProvider} from 'components/ConfirmDialog';
 import {ErrorBoundary} from 'components/ErrorBoundary';
+import {ReportSheetProvider} from 'components/ReportSheet';
+import {RulesSheetProvider} from 'components/RulesSheet';
 import {StorageNotice} from 'components/StorageNotice';
 import {ToastProvider} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
@@ -17,12 +19,16 @@ import {ServicesProvider} from 'services/context';
 import type {Services} from 'services/types';
 import {colors} from 'theme';
 
-/** Sheets render at their provider, so it is innermost and they can use every context. */
+/** A sheet renders at BottomSheetModalProvider, and can use only the contexts above it. */
 function OverlayProviders({children}: PropsWithChildren) {
   return (
     <ToastProvider>
       <ConfirmDialogProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <BottomSheetModalProvider>
+          <RulesSheetProvider>
+            <ReportSheetProvider>{children}</ReportSheetProvider>
+          </RulesSheetProvider>
+        </BottomSheetModalProvider>
       </ConfirmDialogProvider>
     </ToastProvider>
   );

@@ -40,6 +40,10 @@
         display: flex;
         overflow: clip;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -82,6 +82,8 @@ export function Sheet({
       handleComponent={Handle}
       // Content panning would take the vertical drags of a date picker's wheels.
       enableContentPanningGesture={false}
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       keyboardBlurBehavior="restore"
       stackBehavior="push"
       topInset={insets.top + spacing.md}

@@ -26,7 +26,6 @@ function useStorageBanner(): BannerProps | null {
     return {
       testID: 'storage-write-failure',
       tone: 'error',
-      title: t('account.storage.writeFailureTitle'),
       message: t('account.storage.writeFailure'),
       action: {
         label: t('common.retry'),
@@ -57,15 +56,16 @@ export function StorageNotice({children}: PropsWithChildren): ReactElement {
     () => ({...insets, top: contentTopInset}),
     [insets, contentTopInset],
   );
-  const bannerPadding = {
+  const bannerSpacing = {
     paddingTop: Math.max(insets.top, spacing.xs),
     paddingHorizontal: Math.max(insets.left, insets.right, spacing.lg),
+    marginBottom: -spacing.sm,
   };
 
   return (
     <>
       {banner && (
-        <View style={bannerPadding}>
+        <View style={bannerSpacing}>
           <Banner {...banner} />
         </View>
       )}

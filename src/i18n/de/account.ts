@@ -100,8 +100,7 @@ export const account: typeof english = {
     failed: 'Dein Konto wurde nicht gelöscht. %{reason}',
   },
   storage: {
-    writeFailureTitle: 'Nicht gespeichert.',
-    writeFailure: 'Gib Speicherplatz frei.',
+    writeFailure: 'Ungespeichert. Handy voll?',
     unreadable:
       'Einige gespeicherte Daten sind nicht lesbar. Sie bleiben unverändert.',
   },

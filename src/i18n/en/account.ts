@@ -97,8 +97,7 @@ export const account = {
     failed: "Your account wasn't deleted. %{reason}",
   },
   storage: {
-    writeFailureTitle: 'Not saved.',
-    writeFailure: 'Free up some space on this phone.',
+    writeFailure: 'Not saved. Is your phone full?',
     unreadable: "Some saved data couldn't be read. It has been left untouched.",
   },
   about: {

@@ -3,8 +3,8 @@ import {useController} from 'react-hook-form';
 import {Button} from 'components/Button';
 import {FormTextField} from 'components/FormTextField';
 import {Header} from 'components/Header';
+import {OpponentField} from 'components/OpponentField';
 import {Screen} from 'components/Screen';
-import {TextField} from 'components/TextField';
 import {useTranslation} from 'i18n';
 import {getNameErrorMessage} from 'i18n/nameErrors';
 import type {SceneProps} from 'navigation/routes';
@@ -43,11 +43,13 @@ export function NewMatchScene(props: SceneProps<'NewMatch'>): ReactElement {
           autoCorrect={false}
         />
       )}
-      <TextField
+      <OpponentField
+        ref={opponent.ref}
         testID="opponent-name"
         label={t('play.setup.opponent')}
-        value={opponent.value.name}
-        onChangeText={name => opponent.onChange({name, userId: null})}
+        name={opponent.value.name}
+        userId={opponent.value.userId}
+        onChange={opponent.onChange}
         error={getNameErrorMessage(errors.opponent?.name, t)}
       />
       <FormatFields control={control} playerNames={playerNames} />

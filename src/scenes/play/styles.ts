@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 10,
   },
-  playerName: {flex: 1},
+  playerColumn: {flex: 1},
   frameScore: {
     paddingVertical: 2,
     paddingHorizontal: 10,
