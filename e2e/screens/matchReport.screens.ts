@@ -100,8 +100,8 @@ defineScreenState('match-detail-delete', async page => {
 defineScreenState('match-detail-loading', async page => {
   await openRecord(page, [buildCenturyMatch()]);
   await page.evaluate(() => {
-    // The preview stores in IndexedDB. This request never completes.
-    IDBObjectStore.prototype.get = () => new EventTarget() as IDBRequest;
+    // The preview stores in IndexedDB. This read never completes.
+    Object.assign(IDBObjectStore.prototype, {get: () => new Promise(() => {})});
   });
   await openLatestMatch(page);
   await expect(page.getByTestId('skeleton')).toBeVisible();

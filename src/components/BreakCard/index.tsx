@@ -7,7 +7,10 @@ import {Text} from 'components/Text';
 import type {Break} from 'domain/record/types';
 import {useTranslation} from 'i18n';
 import {formatDate, joinDetails} from 'i18n/format';
-import {spacing} from 'theme';
+import {colors, spacing, typography} from 'theme';
+
+/** More colours do not fit beside the points, so they get a row of their own. */
+const MAX_INLINE_COLOUR_COUNT = 5;
 
 interface BreakCardProps {
   label: string;
@@ -25,44 +28,54 @@ export function BreakCard({
   testID,
 }: BreakCardProps): ReactElement {
   const {language} = useTranslation();
-  const hasThreeDigits = value.points >= 100;
+  const {points, ballCounts} = value;
+  const colourCount = ballCounts?.filter(count => count > 0).length ?? 0;
+  const areBallsInline = colourCount <= MAX_INLINE_COLOUR_COUNT;
   return (
     <Card variant="gold" onPress={onPress} style={styles.card}>
-      <Text
-        testID={testID}
-        variant={hasThreeDigits ? 'scoreCompact' : 'score'}
-        color="gold"
-        allowFontScaling={false}>
-        {value.points}
-      </Text>
-      <View style={styles.details}>
-        <Text variant="label" color="textSecondary">
-          {label}
+      <View style={styles.row}>
+        <Text
+          testID={testID}
+          variant={points >= 100 ? 'scoreCompact' : 'score'}
+          color="gold"
+          allowFontScaling={false}>
+          {points}
         </Text>
-        <Text variant="caption" numberOfLines={3}>
-          {joinDetails([formatDate(value.date, language), value.venueName])}
-        </Text>
-        {value.ballCounts && (
-          <BallCounts counts={value.ballCounts} ballSize={20} />
-        )}
+        <View style={styles.details}>
+          <Text variant="label" color="textSecondary">
+            {label}
+          </Text>
+          <Text variant="caption" numberOfLines={3}>
+            {joinDetails([formatDate(value.date, language), value.venueName])}
+          </Text>
+          {ballCounts && areBallsInline && <BallCounts counts={ballCounts} />}
+        </View>
+        {onPress && <Icon name="chevron-right" color="textSecondary" />}
       </View>
-      {onPress && <Icon name="chevron-right" color="textSecondary" />}
+      {ballCounts && !areBallsInline && (
+        <BallCounts counts={ballCounts} style={styles.ballRow} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
+  card: {paddingVertical: spacing.sm},
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: 108,
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.md,
+    minHeight: typography.score.lineHeight,
   },
   details: {
     flex: 1,
     gap: spacing.xs,
     marginLeft: spacing.lg,
     paddingVertical: spacing.xs,
+  },
+  ballRow: {
+    justifyContent: 'space-around',
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
   },
 });

@@ -98,7 +98,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
   },
-  headline: {flexShrink: 1},
+  headline: {flexShrink: 1, textAlign: 'center'},
   names: {flexDirection: 'row', gap: spacing.lg, marginBottom: spacing.sm},
   name: {flex: 1},
 });

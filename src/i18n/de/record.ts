@@ -93,7 +93,7 @@ export const record: typeof english = {
     earlyEnd: 'Vorzeitig beendet',
     statuses: {finished: 'Frames werten', abandoned: 'Abgebrochen'},
     statusHints: {
-      finished: 'Der Framestand gilt als Ergebnis. Deine Breaks zählen auch.',
+      finished: 'Framestand und Breaks kommen in deine Bilanz.',
       abandoned:
         'Es gibt weder Sieg noch Niederlage. Deine Breaks zählen trotzdem.',
     },
@@ -128,7 +128,7 @@ export const record: typeof english = {
     errors: {
       required: 'Gib deine Punkte ein.',
       notInteger: 'Gib eine ganze Zahl ein, zum Beispiel 72.',
-      outOfRange: 'Ein Break hat zwischen 1 und 147 Punkte.',
+      outOfRange: 'Ein Break hat 1 bis 147 Punkte.',
       futureDate: 'Das Datum darf nicht in der Zukunft liegen.',
       tooLong: 'Verwende höchstens %{maxLength} Zeichen.',
     },

@@ -49,14 +49,6 @@ function MatchDetailContent({match}: {match: MatchSummary}) {
           actions={report && <ShareMatchButton match={match} report={report} />}
         />
       }>
-      <MatchResultCard match={match} showSetup />
-      <FrameTable match={match} breaks={report?.breaks ?? []} />
-      {shotsStatus === 'loading' && (
-        <View style={styles.loading}>
-          <Skeleton height={200} />
-          <SkeletonList rowCount={2} />
-        </View>
-      )}
       {shotsStatus === 'error' && (
         <Banner
           tone="error"
@@ -67,6 +59,14 @@ function MatchDetailContent({match}: {match: MatchSummary}) {
             onPress: viewModel.retryShots,
           }}
         />
+      )}
+      <MatchResultCard match={match} showSetup />
+      <FrameTable match={match} breaks={report?.breaks ?? []} />
+      {shotsStatus === 'loading' && (
+        <View style={styles.loading}>
+          <Skeleton height={200} />
+          <SkeletonList rowCount={2} />
+        </View>
       )}
       {report && (
         <>

@@ -80,10 +80,9 @@ const styles = StyleSheet.create({
   legend: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg},
   legendItem: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
     maxWidth: '100%',
   },
   legendText: {flexShrink: 1},
-  swatch: {width: 8, height: 8, borderRadius: radii.pill},
+  swatch: {width: 8, height: 8, marginTop: 5, borderRadius: radii.pill},
 });
