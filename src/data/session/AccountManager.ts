@@ -1,5 +1,4 @@
 import {api, type Session} from 'data/api';
-import {sendRequest} from 'data/api/sendRequest';
 import {watchDevice} from 'data/redux/device/watchDevice';
 import type {AppStore} from 'data/redux/store';
 import {watchState} from 'data/redux/watchState';
@@ -10,12 +9,14 @@ import {createEmitter, type Unsubscribe} from 'services/subscription';
 import type {Services} from 'services/types';
 import {openAccount, type OpenAccount} from './openAccount';
 import {SessionStorage} from './SessionStorage';
+import {SignOutQueue} from './SignOutQueue';
 import {createSignedOutSession} from './slice';
 import type {SessionState} from './types';
 
 /** Owns the open account, and replaces its store whenever the account changes. */
 export class AccountManager {
   readonly storeChanges = createEmitter<AppStore>();
+  private readonly signOutQueue: SignOutQueue;
   private stopFunctions: Unsubscribe[] = [];
   private lastSwitch: Promise<void> = Promise.resolve();
 
@@ -25,6 +26,7 @@ export class AccountManager {
     private readonly sessionStorage: SessionStorage,
     private account: OpenAccount,
   ) {
+    this.signOutQueue = new SignOutQueue(services);
     this.startAccount();
   }
 
@@ -56,10 +58,6 @@ export class AccountManager {
 
   /** Keeps the account's data on the phone for its next sign-in. */
   signOut(): Promise<void> {
-    // Signing out works offline. The server's session then lapses by itself.
-    this.store
-      .dispatch(sendRequest({url: '/auth/session', method: 'DELETE'}))
-      .catch(() => {});
     return this.switchSession({status: 'signedOut'});
   }
 
@@ -68,7 +66,8 @@ export class AccountManager {
     const prefix = getAccountPrefix(this.store.getState().session.user?.id);
     await this.store.dispatch(api.endpoints.deleteMe.initiate()).unwrap();
     this.stopAccount();
-    this.storage.eraseValues(prefix);
+    this.storage.eraseValues(this.storage.listNames(prefix));
+    await this.sessionStorage.removeToken();
     await this.switchSession({status: 'signedOut'});
   }
 
@@ -82,6 +81,7 @@ export class AccountManager {
     // A switch in progress starts another account.
     await this.lastSwitch;
     this.stopAccount();
+    this.signOutQueue.stop();
     await this.storage.close();
   }
 
@@ -90,6 +90,12 @@ export class AccountManager {
       const {deviceId} = this.store.getState().session;
       const session = {...createSignedOutSession(deviceId), ...fields};
       this.stopAccount();
+      // The visible notifications belong to the previous account.
+      this.services.notifications.dismissAll().catch(() => {});
+      const previousToken = await this.sessionStorage.findToken();
+      if (previousToken && previousToken !== session.token) {
+        await this.signOutQueue.enqueue(previousToken);
+      }
       await this.sessionStorage.writeSession(session);
       this.account = await openAccount(this.services, this.storage, session);
       this.startAccount();

@@ -1,4 +1,9 @@
 export {sessionExpired} from './actions';
-export {selectSessionStatus, selectToken, selectUser} from './slice';
+export {
+  selectSessionStatus,
+  selectToken,
+  selectUser,
+  selectUserId,
+} from './slice';
 export type {SessionStatus} from './types';
 export {useSession} from './useSession';

@@ -47,11 +47,17 @@ const sessionSlice = createSlice({
     selectSessionStatus: state => state.status,
     selectDeviceId: state => state.deviceId,
     selectUser: state => state.user,
+    selectUserId: state => state.user?.id,
     selectToken: state => state.token,
   },
 });
 
 export const sessionReducer = sessionSlice.reducer;
 export const {userReceived} = sessionSlice.actions;
-export const {selectSessionStatus, selectDeviceId, selectUser, selectToken} =
-  sessionSlice.selectors;
+export const {
+  selectSessionStatus,
+  selectDeviceId,
+  selectUser,
+  selectUserId,
+  selectToken,
+} = sessionSlice.selectors;

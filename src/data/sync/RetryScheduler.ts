@@ -1,5 +1,6 @@
-const FIRST_DELAY_MS = 2000;
-const MAX_DELAY_MS = 5 * 60_000;
+import {getBackoffDelayMs} from 'data/backoff';
+
+const RETRY_BACKOFF = {firstDelayMs: 2000, maxDelayMs: 5 * 60_000};
 
 export type Attempt = () => Promise<'done' | 'retry'>;
 
@@ -43,16 +44,8 @@ export class RetryScheduler {
       this.failureCount = 0;
       return;
     }
-    this.retryTimer = setTimeout(() => this.run(attempt), this.getRetryDelay());
+    const delayMs = getBackoffDelayMs(this.failureCount, RETRY_BACKOFF);
+    this.retryTimer = setTimeout(() => this.run(attempt), delayMs);
     this.failureCount += 1;
-  }
-
-  private getRetryDelay(): number {
-    const delay = Math.min(
-      FIRST_DELAY_MS * 2 ** this.failureCount,
-      MAX_DELAY_MS,
-    );
-    // Jitter spreads the retries of many phones after a server outage.
-    return delay * (1 - Math.random() / 4);
   }
 }
