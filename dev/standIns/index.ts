@@ -1,6 +1,7 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {TextInput} from 'react-native';
 import {readPosition} from 'services/location';
+import {sockets} from 'services/sockets';
 import type {Services} from 'services/types';
 import {version} from '../../package.json';
 import {appState, network} from './browserState';
@@ -38,6 +39,7 @@ export function createPreviewServices(apiUrl: string): Services {
     network,
     secureStorage: createAsyncStorage('framecall-credentials'),
     sharing,
+    sockets,
     speech,
     splash: {hide: doNothing},
     storage,

@@ -1,5 +1,8 @@
 import type {Unsubscribe} from 'services/subscription';
 import type {Services} from 'services/types';
+import {startNotifications} from './notifications/startNotifications';
+import {startOutbox} from './outbox/startOutbox';
+import {startRealtime} from './realtime/startRealtime';
 import type {AppStore} from './redux/store';
 import {watchState} from './redux/watchState';
 import {selectSessionStatus} from './session/slice';
@@ -8,7 +11,12 @@ import {startSync} from './sync/startSync';
 /** Starts background work for a signed-in account, and returns its stop function. */
 export type SignedInTask = (store: AppStore, services: Services) => Unsubscribe;
 
-const SIGNED_IN_TASKS: SignedInTask[] = [startSync];
+const SIGNED_IN_TASKS: SignedInTask[] = [
+  startSync,
+  startRealtime,
+  startNotifications,
+  startOutbox,
+];
 
 /** Runs the tasks until the session expires or the returned function is called. */
 export function startSignedInTasks(

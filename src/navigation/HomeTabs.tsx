@@ -3,6 +3,7 @@ import {
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
 import type {ReactElement} from 'react';
+import {useInboxCount} from 'data/community/useInboxCount';
 import {InboxScene} from 'scenes/inbox';
 import {PlayScene} from 'scenes/play';
 import {PlayersScene} from 'scenes/players';
@@ -10,6 +11,9 @@ import {RecordScene} from 'scenes/record';
 import {VenuesScene} from 'scenes/venues';
 import type {HomeTabParamList} from './routes';
 import {TabBar} from './TabBar';
+import {useNotificationTaps} from './useNotificationTaps';
+
+const MAX_BADGE_COUNT = 99;
 
 const Tabs = createBottomTabNavigator<HomeTabParamList>();
 
@@ -18,13 +22,22 @@ function renderTabBar(props: BottomTabBarProps) {
 }
 
 export function HomeTabs(): ReactElement {
+  const inboxCount = useInboxCount();
+  const tabBarBadge =
+    inboxCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : inboxCount;
+  useNotificationTaps();
+
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Play" component={PlayScene} />
       <Tabs.Screen name="Record" component={RecordScene} />
       <Tabs.Screen name="Venues" component={VenuesScene} />
       <Tabs.Screen name="Players" component={PlayersScene} />
-      <Tabs.Screen name="Inbox" component={InboxScene} />
+      <Tabs.Screen
+        name="Inbox"
+        component={InboxScene}
+        options={{tabBarBadge}}
+      />
     </Tabs.Navigator>
   );
 }

@@ -11,6 +11,7 @@ import type {NotificationService} from './notifications';
 import type {PushService} from './push';
 import type {SecureStorageService} from './secureStorage';
 import type {SharingService} from './sharing';
+import type {SocketService} from './sockets';
 import type {SpeechService} from './speech';
 import type {SplashService} from './splash';
 import type {StorageService} from './storage';
@@ -30,6 +31,7 @@ export interface Services {
   push: PushService;
   secureStorage: SecureStorageService;
   sharing: SharingService;
+  sockets: SocketService;
   speech: SpeechService;
   splash: SplashService;
   storage: StorageService;

@@ -1,6 +1,7 @@
 import type {PlatformComponents} from 'services/components';
 import type {Services} from 'services/types';
 import * as device from './fakeDevice';
+import {FakeSockets} from './fakeSockets';
 import {FakeStorage} from './fakeStorage';
 
 const EmptyComponent = () => null;
@@ -30,6 +31,7 @@ export function createHeadlessServices(apiUrl = 'unreachable://api') {
     push: new device.FakePush(),
     secureStorage: new FakeStorage(),
     sharing: new device.FakeSharing(),
+    sockets: new FakeSockets(),
     speech: new device.FakeSpeech(),
     splash: new device.FakeSplash(),
     storage: new FakeStorage(),

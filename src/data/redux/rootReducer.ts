@@ -3,7 +3,10 @@ import {
   type StateFromReducersMapObject,
 } from '@reduxjs/toolkit';
 import type {Reducer, UnknownAction} from '@reduxjs/toolkit';
-import {baseApi} from 'data/api/baseApi';
+import {api} from 'data/api';
+import {contactsReducer, contactsSchema} from 'data/community/contacts';
+import {visibleThreadReducer} from 'data/notifications/visibleThread';
+import {outboxReducer, outboxSchema} from 'data/outbox/slice';
 import {sessionReducer} from 'data/session/slice';
 import type {AccountStorage} from 'data/storage/AccountStorage';
 import {activeMatchSchema} from 'data/storage/schemas';
@@ -25,8 +28,15 @@ function createReducers(storage: AccountStorage) {
       activeMatchReducer,
       z.object({match: activeMatchSchema.nullable()}),
     ),
-    api: baseApi.reducer,
+    api: api.reducer,
+    contacts: persistSlice(
+      storage,
+      'contacts',
+      contactsReducer,
+      contactsSchema,
+    ),
     device: deviceReducer,
+    outbox: persistSlice(storage, 'outbox', outboxReducer, outboxSchema),
     record: recordReducer,
     searchArea: persistSlice(
       storage,
@@ -48,6 +58,7 @@ function createReducers(storage: AccountStorage) {
       venueCacheReducer,
       venueCacheSchema,
     ),
+    visibleThread: visibleThreadReducer,
   };
 }
 

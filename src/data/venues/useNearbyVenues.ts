@@ -1,12 +1,16 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {
   api,
-  toApiError,
   type SearchVenuesApiArg,
   type Venue,
   type VenuePage,
 } from 'data/api';
-import {selectIsOnline} from 'data/redux/device';
+import {
+  OFFSET_PAGING,
+  removeDuplicates,
+  usePaging,
+  type Paging,
+} from 'data/api/paging';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectSearchArea} from 'data/redux/searchArea';
 import {cacheVenues, selectCachedVenues} from 'data/redux/venueCache';
@@ -19,10 +23,7 @@ const PAGE_SIZE = 20;
 const {useVenuePagesInfiniteQuery} = api.injectEndpoints({
   endpoints: build => ({
     venuePages: build.infiniteQuery<VenuePage, SearchVenuesApiArg, number>({
-      infiniteQueryOptions: {
-        initialPageParam: 0,
-        getNextPageParam: page => page.nextOffset,
-      },
+      infiniteQueryOptions: OFFSET_PAGING,
       query: ({queryArg, pageParam}) => ({
         url: '/venues',
         params: {...queryArg, offset: pageParam, limit: PAGE_SIZE},
@@ -32,21 +33,14 @@ const {useVenuePagesInfiniteQuery} = api.injectEndpoints({
   }),
 });
 
-export interface NearbyVenues {
-  /** `idle` until there is a search location. `offline` and `failed` can still have venues. */
-  status: 'idle' | 'loading' | 'ready' | 'offline' | 'failed';
+export interface NearbyVenues extends Paging {
   /** Nearest first. Without a response, these come from the cache. */
   venues: Venue[];
-  hasMore: boolean;
-  isLoadingMore: boolean;
-  loadMore: () => void;
-  reload: () => Promise<unknown>;
 }
 
-/** A venue that is added between two requests shifts another onto the next page too. */
 function mergePages(pages: VenuePage[]): Venue[] {
   const venues = pages.flatMap(page => page.venues);
-  return [...new Map(venues.map(venue => [venue.id, venue])).values()];
+  return removeDuplicates(venues, venue => venue.id);
 }
 
 function findVenuesWithin(
@@ -64,7 +58,6 @@ function findVenuesWithin(
 export function useNearbyVenues(): NearbyVenues {
   const dispatch = useAppDispatch();
   const {location, radiusKm} = useAppSelector(selectSearchArea);
-  const isOnline = useAppSelector(selectIsOnline);
   const cachedVenues = useAppSelector(selectCachedVenues);
   const query = useVenuePagesInfiniteQuery(
     location ? {...location.center, radius: radiusKm} : skipToken,
@@ -86,33 +79,5 @@ export function useNearbyVenues(): NearbyVenues {
     }
   }, [dispatch, loadedVenues]);
 
-  function getStatus(): NearbyVenues['status'] {
-    if (!location) {
-      return 'idle';
-    }
-    if (!isOnline) {
-      return 'offline';
-    }
-    if (query.isError) {
-      return toApiError(query.error).code === 'network_error'
-        ? 'offline'
-        : 'failed';
-    }
-    return loadedVenues ? 'ready' : 'loading';
-  }
-
-  const status = getStatus();
-  const hasMore = status === 'ready' && query.hasNextPage;
-  return {
-    status,
-    venues,
-    hasMore,
-    isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
-      if (hasMore && !query.isFetching) {
-        void query.fetchNextPage();
-      }
-    },
-    reload: async () => location && query.refetch(),
-  };
+  return {...usePaging(query), venues};
 }

@@ -1,7 +1,26 @@
 import type {ReactElement} from 'react';
-import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
+import {SignedOutState} from 'components/SignedOutState';
+import {TabHeader} from 'components/TabHeader';
+import {useSession} from 'data/session';
+import {useTranslation} from 'i18n';
+import {SignedInInbox} from './SignedInInbox';
 
 export function InboxScene(): ReactElement {
-  return <Screen header={<Header title="Inbox" />} />;
+  const {t} = useTranslation();
+  const {status} = useSession();
+  const header = <TabHeader title={t('common.tabs.inbox')} />;
+
+  if (status === 'signedIn') {
+    return <SignedInInbox header={header} />;
+  }
+  return (
+    <Screen header={header}>
+      <SignedOutState
+        illustration="messages"
+        title={t('community.inbox.signedOut.title')}
+        message={t('community.inbox.signedOut.message')}
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,83 @@
 import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
 import {Header} from 'components/Header';
+import {LoadFailureBanner, ScreenFallback} from 'components/LoadState';
+import {MissingContentScreen} from 'components/MissingContentScreen';
+import {PlayerMenu} from 'components/PlayerMenu';
 import {Screen} from 'components/Screen';
+import {Skeleton, SkeletonList} from 'components/Skeleton';
+import {useTranslation} from 'i18n';
+import type {SceneProps} from 'navigation/routes';
+import {radii} from 'theme';
+import {ContactButtons} from './ContactButtons';
+import {PlayerLinks} from './PlayerLinks';
+import {PlayerProfile} from './PlayerProfile';
+import {usePlayerPageViewModel} from './usePlayerPageViewModel';
 
-export function PlayerPageScene(): ReactElement {
-  return <Screen header={<Header title="PlayerPage" />} />;
+function ProfileSkeleton() {
+  return (
+    <>
+      <Skeleton height={200} borderRadius={radii.lg} />
+      <Skeleton height={72} />
+      <SkeletonList rowCount={2} />
+    </>
+  );
+}
+
+export function PlayerPageScene({
+  navigation,
+  route,
+}: SceneProps<'PlayerPage'>): ReactElement {
+  const {t} = useTranslation();
+  const {player, status, isOwnPage, isUnavailable, isRefreshing, refresh} =
+    usePlayerPageViewModel(route.params.playerId);
+  const title = t('community.player.title');
+
+  if (isUnavailable) {
+    return (
+      <MissingContentScreen
+        title={title}
+        message={t('community.player.unavailable')}
+      />
+    );
+  }
+  if (!player) {
+    return (
+      <Screen header={<Header title={title} />}>
+        <ScreenFallback
+          status={status}
+          onRetry={refresh}
+          skeleton={<ProfileSkeleton />}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      testID="player-page"
+      header={
+        <Header
+          title={title}
+          actions={!isOwnPage && <PlayerMenu player={player} />}
+        />
+      }
+      footer={
+        isOwnPage ? (
+          <Button
+            testID="edit-own-profile"
+            icon="pencil-outline"
+            label={t('account.profile.editTitle')}
+            onPress={() => navigation.navigate('Profile')}
+          />
+        ) : (
+          <ContactButtons player={player} />
+        )
+      }
+      refreshing={isRefreshing}
+      onRefresh={refresh}>
+      <LoadFailureBanner status={status} onRetry={refresh} />
+      <PlayerProfile player={player} />
+      <PlayerLinks player={player} />
+    </Screen>
+  );
 }

@@ -1,6 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
+import {useEnsureRulesAccepted} from 'components/RulesSheet';
 import {useToast} from 'components/Toast';
 import {
   toApiError,
@@ -47,6 +48,7 @@ export function useVenueFormViewModel({
 }: SceneProps<'VenueForm'>): VenueFormViewModel {
   const {t} = useTranslation();
   const showToast = useToast();
+  const ensureRulesAccepted = useEnsureRulesAccepted();
   const store = useAppStore();
   const [initialForm] = useState(() =>
     getInitialForm(store.getState(), route.params),
@@ -78,6 +80,9 @@ export function useVenueFormViewModel({
     allowDuplicate: boolean,
   ): Promise<void> {
     setIsWarningVisible(false);
+    if (!(await ensureRulesAccepted())) {
+      return;
+    }
     const venueInput = {...details, ...position, allowDuplicate};
     const {data, error} = await (editedId
       ? updateVenue({id: editedId, venueInput})

@@ -12,7 +12,9 @@ import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {radii, sizes} from 'theme';
 import {BreakBoard} from './BreakBoard';
+import {HomePlayers} from './HomePlayers';
 import {MissingDetails} from './MissingDetails';
+import {OpenInvites} from './OpenInvites';
 import {useVenuePageViewModel} from './useVenuePageViewModel';
 import {VenueActions} from './VenueActions';
 
@@ -40,10 +42,15 @@ export function VenuePageScene({
         <>
           <VenueCard venue={venue} distanceKm={viewModel.distanceKm} />
           <VenueActions venue={venue} />
-          {isOffline && (
+          {isOffline ? (
             <OfflineBanner message={t('venues.offline.pageMessage')} />
+          ) : (
+            <>
+              <OpenInvites venue={venue} />
+              <HomePlayers venueId={venue.id} />
+              <BreakBoard venueId={venue.id} />
+            </>
           )}
-          {!isOffline && <BreakBoard venueId={venue.id} />}
           <MissingDetails venue={venue} />
         </>
       );

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
+import {useReportAction} from 'components/ReportSheet';
 import {api, toApiError, useGetVenueQuery, type Venue} from 'data/api';
 import {selectIsOnline} from 'data/redux/device';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
@@ -43,20 +44,25 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
     return query.refetch();
   }
 
+  const reportAction = useReportAction('venue', venueId);
   const editAction: MenuAction = {
     id: 'edit',
     title: t('venues.form.editTitle'),
     onPress: () => navigation.navigate('VenueForm', {venueId}),
   };
+  const menuActions = venue?.canEdit
+    ? [editAction, reportAction]
+    : [reportAction];
+  const isRemoved = errorCode === 'not_found';
 
   return {
     venue,
     distanceKm:
       venue && location ? getDistanceKm(location.center, venue) : undefined,
     isOffline: !isOnline || errorCode === 'network_error',
-    isRemoved: errorCode === 'not_found',
+    isRemoved,
     hasFailed: query.isError,
     ...usePullToRefresh(reloadPage),
-    menuActions: cachedVenue?.canEdit ? [editAction] : [],
+    menuActions: cachedVenue && !isRemoved ? menuActions : [],
   };
 }

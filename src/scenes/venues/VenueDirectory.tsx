@@ -1,13 +1,9 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Ball} from 'components/Ball';
 import {Button} from 'components/Button';
-import {ListGroupItem} from 'components/ListGroup';
-import {RefreshControl} from 'components/RefreshControl';
+import {PagedList} from 'components/PagedList';
 import {Screen} from 'components/Screen';
 import {SearchArea} from 'components/SearchArea';
-import {SkeletonList} from 'components/Skeleton';
 import {TabHeader} from 'components/TabHeader';
 import {Touchable} from 'components/Touchable';
 import {VenueRow} from 'components/VenueRow';
@@ -23,8 +19,7 @@ const MARKER_SIZE = 32;
 
 export function VenueDirectory(): ReactElement {
   const {t} = useTranslation();
-  const {search, isRefreshing, refresh, addVenue, openVenue} =
-    useVenuesViewModel();
+  const {search, addVenue, openVenue} = useVenuesViewModel();
   const {venues} = search;
   const markers = venues.slice(0, MAX_MARKER_COUNT).map(venue => ({
     id: venue.id,
@@ -55,37 +50,23 @@ export function VenueDirectory(): ReactElement {
       header={
         <TabHeader title={t('common.tabs.venues')} actions={addButton} />
       }>
-      <FlashList
+      <PagedList
         testID="venue-list"
-        data={venues}
-        keyExtractor={venue => venue.id}
-        renderItem={({item, index}) => (
-          <ListGroupItem index={index} count={venues.length}>
-            <VenueRow venue={item} onPress={() => openVenue(item.id)} />
-          </ListGroupItem>
+        rows={venues}
+        getKey={venue => venue.id}
+        renderRow={venue => (
+          <VenueRow venue={venue} onPress={() => openVenue(venue.id)} />
         )}
-        ListHeaderComponent={
-          <View style={styles.listHeader}>
+        paging={search}
+        header={
+          <>
             {(search.status === 'offline' || venues.length > 0) && (
               <VenueSearchBanner search={search} />
             )}
             <SearchArea markers={markers} />
-          </View>
+          </>
         }
-        ListEmptyComponent={<EmptyDirectory search={search} onAdd={addVenue} />}
-        ListFooterComponent={
-          <View style={styles.listFooter}>
-            {search.hasMore && <SkeletonList rowCount={1} />}
-          </View>
-        }
-        keyboardShouldPersistTaps="handled"
-        // A new search reorders the rows, and the map above them must not move.
-        maintainVisibleContentPosition={{disabled: true}}
-        showsVerticalScrollIndicator={false}
-        onEndReached={search.loadMore}
-        refreshControl={
-          <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
-        }
+        emptyState={<EmptyDirectory search={search} onAdd={addVenue} />}
       />
     </Screen>
   );

@@ -1,9 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {sizes, spacing} from 'theme';
+import {sizes} from 'theme';
 
 export const styles = StyleSheet.create({
-  listHeader: {gap: spacing.md, paddingBottom: spacing.md},
-  listFooter: {paddingVertical: spacing.sm},
   notice: {gap: spacing.md, padding: spacing.md},
   noticeRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   noticeTexts: {flex: 1},
@@ -12,7 +10,7 @@ export const styles = StyleSheet.create({
     height: 76,
     alignItems: 'center',
     justifyContent: 'center',
-    transform: [{scale: 0.55}],
+    transform: [{scale: 0.48}],
   },
   marker: {
     width: sizes.touchTarget,

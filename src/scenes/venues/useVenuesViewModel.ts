@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectSearchArea} from 'data/redux/searchArea';
 import {useHomeCountry} from 'data/venues/useHomeCountry';
@@ -8,8 +7,6 @@ import {COUNTRY_CENTERS, findNearestCountry} from 'domain/geography/countries';
 
 interface VenuesViewModel {
   search: NearbyVenues;
-  isRefreshing: boolean;
-  refresh: () => void;
   addVenue: () => void;
   openVenue: (venueId: string) => void;
 }
@@ -22,7 +19,6 @@ export function useVenuesViewModel(): VenuesViewModel {
 
   return {
     search,
-    ...usePullToRefresh(search.reload),
     addVenue() {
       const center = location?.center ?? COUNTRY_CENTERS[homeCountry];
       navigation.navigate('VenueForm', {

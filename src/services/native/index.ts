@@ -8,6 +8,7 @@ import BootSplash from 'react-native-bootsplash';
 import BuildConfig from 'react-native-config';
 import type {PlatformComponents} from 'services/components';
 import type {PushMessage} from 'services/push';
+import {sockets} from 'services/sockets';
 import type {Services} from 'services/types';
 import {appState} from './appState';
 import {parseConfig} from './config';
@@ -54,6 +55,7 @@ export function createNativeServices(
     push: createPushService(storage, () => fetchPushMessages(services)),
     secureStorage,
     sharing,
+    sockets,
     speech: createSpeechService(),
     splash: {hide: () => BootSplash.hide({fade: true})},
     storage,

@@ -1,0 +1,91 @@
+import dayjs from 'dayjs';
+import type {ComponentProps, ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Badge} from 'components/Badge';
+import {MenuButton} from 'components/MenuButton';
+import {useReportAction} from 'components/ReportSheet';
+import {SenderCard} from 'components/SenderCard';
+import {Text} from 'components/Text';
+import type {Invite} from 'data/api';
+import {useTranslation} from 'i18n';
+import {formatDateTime, formatTimeRange, joinDetails} from 'i18n/format';
+import type {MenuAction} from 'services/components';
+import {spacing} from 'theme';
+import {InviteButtons} from './InviteButtons';
+import {useInviteActions} from './useInviteActions';
+
+const STATUS_BADGES: Record<
+  Invite['status'],
+  Pick<ComponentProps<typeof Badge>, 'tone' | 'icon'>
+> = {
+  open: {tone: 'gold', icon: 'calendar-clock'},
+  accepted: {tone: 'success', icon: 'check'},
+  declined: {tone: 'neutral', icon: 'close'},
+  expired: {tone: 'neutral', icon: 'clock-outline'},
+  cancelled: {tone: 'neutral', icon: 'cancel'},
+};
+
+interface InviteCardProps {
+  invite: Invite;
+  /** A venue's page shows the time window instead of the venue, and a thread adds the status. */
+  context: 'inbox' | 'venuePage' | 'thread';
+}
+
+/** An invite with the actions that its status allows the user. */
+export function InviteCard({invite, context}: InviteCardProps): ReactElement {
+  const {t, language} = useTranslation();
+  const actions = useInviteActions(invite);
+  const reportAction = useReportAction('invite', invite.id);
+  const {start, end, status, venue, message} = invite;
+  const isUpcomingGame = status === 'accepted' && dayjs().isBefore(end);
+
+  const menuActions: MenuAction[] = actions.isAuthor ? [] : [reportAction];
+  if (isUpcomingGame) {
+    menuActions.push({
+      id: 'cancel-game',
+      title: t('community.invite.cancelGame.action'),
+      destructive: true,
+      onPress: actions.requestCancellation,
+    });
+  }
+
+  return (
+    <SenderCard
+      testID="invite-card"
+      sender={invite.from}
+      details={
+        context === 'venuePage'
+          ? formatTimeRange(start, end, language)
+          : joinDetails([formatDateTime(start, language), venue?.name])
+      }
+      trailing={
+        menuActions.length > 0 && (
+          <View style={styles.menu}>
+            <MenuButton testID="invite-menu" actions={menuActions} />
+          </View>
+        )
+      }>
+      {context === 'thread' && (
+        <Badge
+          testID="invite-status"
+          label={t(`community.invite.statuses.${status}`)}
+          style={styles.status}
+          {...STATUS_BADGES[status]}
+        />
+      )}
+      {message ? <Text>{message}</Text> : null}
+      {(status === 'open' || isUpcomingGame) && (
+        <InviteButtons invite={invite} actions={actions} />
+      )}
+    </SenderCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  menu: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  status: {alignSelf: 'flex-start'},
+});

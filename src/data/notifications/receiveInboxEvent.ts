@@ -1,0 +1,26 @@
+import {api, type addTagTypes, type InboxEvent} from 'data/api';
+import type {AppThunk} from 'data/redux/store';
+import {notifyOnce, suppressNotification} from './notifyOnce';
+import {selectVisibleThreadPlayerId} from './visibleThread';
+
+type CacheTag = (typeof addTagTypes)[number];
+
+const STALE_TAGS: Record<InboxEvent['type'], CacheTag[]> = {
+  message: ['Inbox', 'Messages'],
+  invite: ['Inbox', 'Invites'],
+  inviteAccepted: ['Inbox', 'Invites'],
+  inviteClosed: ['Inbox', 'Invites'],
+  sharedResult: ['Inbox'],
+  threadRead: ['Messages'],
+};
+
+/** Handles an event from the socket or a push: refetches its content and notifies. */
+export function receiveInboxEvent(event: InboxEvent): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    dispatch(api.util.invalidateTags(STALE_TAGS[event.type]));
+    const isOnScreen = selectVisibleThreadPlayerId(getState()) === event.fromId;
+    return dispatch(
+      isOnScreen ? suppressNotification(event) : notifyOnce(event),
+    );
+  };
+}

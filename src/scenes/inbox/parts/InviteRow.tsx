@@ -1,0 +1,89 @@
+import {useNavigation} from '@react-navigation/native';
+import dayjs from 'dayjs';
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {Button} from 'components/Button';
+import {useInviteActions} from 'components/InviteCard/useInviteActions';
+import {ListRow} from 'components/ListRow';
+import {Text} from 'components/Text';
+import type {Invite} from 'data/api';
+import {useTranslation} from 'i18n';
+import {
+  formatMonth,
+  formatRelativeDay,
+  formatTime,
+  joinDetails,
+} from 'i18n/format';
+import {styles} from '../styles';
+
+function DateTile({date, isAccepted}: {date: string; isAccepted: boolean}) {
+  const {language} = useTranslation();
+  return (
+    <View
+      aria-hidden
+      style={[styles.dateTile, isAccepted && styles.acceptedDateTile]}>
+      <Text variant="label" color="textMuted" allowFontScaling={false}>
+        {formatMonth(date, language)}
+      </Text>
+      <Text
+        variant="rowTitle"
+        allowFontScaling={false}
+        style={styles.dayOfMonth}>
+        {dayjs(date).date()}
+      </Text>
+    </View>
+  );
+}
+
+/** An upcoming game with Start match, or the user's unanswered invite with Cancel. */
+export function InviteRow({invite}: {invite: Invite}): ReactElement {
+  const {t, language} = useTranslation();
+  const navigation = useNavigation();
+  const {opponent, isCancelling, requestCancellation, startMatch} =
+    useInviteActions(invite);
+  const {start, venue} = invite;
+  const isAccepted = invite.status === 'accepted';
+  const name = opponent?.displayName ?? t('community.inbox.openInvite');
+  const startText = `${formatRelativeDay(start, language)} ${formatTime(start, language)}`;
+
+  function openDetails(): void {
+    if (opponent) {
+      navigation.navigate('Thread', {playerId: opponent.id});
+    } else if (venue) {
+      navigation.navigate('VenuePage', {venueId: venue.id});
+    }
+  }
+
+  return (
+    <ListRow
+      testID={isAccepted ? 'upcoming-game' : 'sent-invite'}
+      leading={<DateTile date={start} isAccepted={isAccepted} />}
+      title={isAccepted ? t('community.inbox.gameWith', {name}) : name}
+      subtitle={
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {joinDetails([startText, venue?.name])}
+        </Text>
+      }
+      action={
+        isAccepted ? (
+          <Button
+            testID="start-game"
+            size="small"
+            label={t('community.invite.startMatch')}
+            onPress={startMatch}
+          />
+        ) : (
+          <Button
+            testID="cancel-invite"
+            size="small"
+            color="textMuted"
+            label={t('community.invite.cancelShort')}
+            loading={isCancelling}
+            onPress={requestCancellation}
+          />
+        )
+      }
+      onPress={openDetails}
+    />
+  );
+}

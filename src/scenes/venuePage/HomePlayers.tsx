@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
+import {ListGroup} from 'components/ListGroup';
+import {ListRow} from 'components/ListRow';
+import {SectionFallback} from 'components/LoadState';
+import {PlayerRow} from 'components/PlayerRow';
+import {SectionLabel} from 'components/SectionLabel';
+import {useHomePlayers} from 'data/community/playerLists';
+import {useTranslation} from 'i18n';
+
+export function HomePlayers({venueId}: {venueId: string}): ReactElement {
+  const {t} = useTranslation();
+  const {players, status, hasMore, isLoadingMore, loadMore, reload} =
+    useHomePlayers(venueId);
+
+  return (
+    <>
+      <SectionLabel>{t('community.venue.homePlayers')}</SectionLabel>
+      {players.length > 0 && (
+        <ListGroup testID="home-players">
+          {players.map(player => (
+            <PlayerRow key={player.id} player={player} />
+          ))}
+        </ListGroup>
+      )}
+      {players.length === 0 && status === 'ready' && (
+        <ListGroup testID="no-home-players">
+          <ListRow
+            icon="account-group-outline"
+            title={t('community.venue.noPlayersTitle')}
+            subtitle={t('community.venue.noPlayersMessage')}
+          />
+        </ListGroup>
+      )}
+      <SectionFallback status={status} onRetry={reload} />
+      {hasMore && (
+        <Button
+          testID="more-home-players"
+          size="medium"
+          label={t('venues.showMore')}
+          loading={isLoadingMore}
+          onPress={loadMore}
+        />
+      )}
+    </>
+  );
+}

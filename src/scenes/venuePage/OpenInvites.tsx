@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
+import {InviteCard} from 'components/InviteCard';
+import {ListGroup} from 'components/ListGroup';
+import {ListRow} from 'components/ListRow';
+import {SectionFallback} from 'components/LoadState';
+import {SectionLabel} from 'components/SectionLabel';
+import {useListVenueInvitesQuery, type VenueReference} from 'data/api';
+import {useLoadStatus} from 'data/api/useLoadStatus';
+import {useTranslation} from 'i18n';
+
+export function OpenInvites({
+  venue: {id, name},
+}: {
+  venue: VenueReference;
+}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const query = useListVenueInvitesQuery(
+    {id},
+    {refetchOnMountOrArgChange: true},
+  );
+  const status = useLoadStatus(query);
+  const invites = query.currentData?.invites;
+
+  return (
+    <>
+      <SectionLabel
+        action={
+          <Button
+            testID="post-invite"
+            size="small"
+            icon="plus"
+            label={t('community.venue.postInvite')}
+            onPress={() =>
+              navigation.navigate('InviteForm', {venue: {id, name}})
+            }
+          />
+        }>
+        {t('community.venue.openInvites')}
+      </SectionLabel>
+      {!invites && <SectionFallback status={status} onRetry={query.refetch} />}
+      {invites?.length === 0 && (
+        <ListGroup testID="no-open-invites">
+          <ListRow
+            icon="calendar-blank-outline"
+            title={t('community.venue.noInvitesTitle')}
+            subtitle={t('community.venue.noInvitesMessage')}
+          />
+        </ListGroup>
+      )}
+      {invites?.map(invite => (
+        <InviteCard key={invite.id} invite={invite} context="venuePage" />
+      ))}
+    </>
+  );
+}
