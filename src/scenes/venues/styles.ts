@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {sizes} from 'theme';
+import {sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   notice: {gap: spacing.md, padding: spacing.md},
