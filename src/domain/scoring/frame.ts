@@ -63,7 +63,7 @@ export function getStartingScores(setup: MatchSetup): PerPlayer<number> {
   };
 }
 
-export function getBreaker(setup: MatchSetup, frameNumber: number): Player {
+function getBreaker(setup: MatchSetup, frameNumber: number): Player {
   return frameNumber % 2 === 1
     ? setup.firstBreaker
     : getOtherPlayer(setup.firstBreaker);

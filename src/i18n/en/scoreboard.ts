@@ -19,7 +19,7 @@ export const scoreboard = {
     atTable: 'At table',
     frames: 'Frames',
     snookersNeeded: {one: 'Needs 1 snooker', other: 'Needs %{count} snookers'},
-    personalBest: 'New personal best',
+    personalBest: 'Personal best',
   },
   figures: {
     break: 'Break',

@@ -1,4 +1,5 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {selectActiveMatch} from 'data/redux/activeMatch';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {renderApp, type RenderedApp} from '../../../dev/testing/renderApp';
 import {
@@ -9,8 +10,20 @@ import {
   renderScoreboard,
 } from '../../../dev/testing/renderScoreboard';
 
+function waitForAutosave(app: RenderedApp): Promise<void> {
+  const shotsJson = JSON.stringify(
+    selectActiveMatch(app.getState())?.frameShots,
+  );
+  return waitFor(() =>
+    expect([...app.services.storage.values.values()].join()).toContain(
+      shotsJson,
+    ),
+  );
+}
+
 /** Restarts from the values stored so far, so no write during unmounting counts. */
 async function killAndResume(app: RenderedApp): Promise<RenderedApp> {
+  await waitForAutosave(app);
   const services = createFakeServices();
   for (const name of ['storage', 'secureStorage'] as const) {
     app.services[name].values.forEach((value, key) =>

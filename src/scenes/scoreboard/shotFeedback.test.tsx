@@ -70,7 +70,7 @@ describe('a break of 16 against a personal best of 12', () => {
     await pressShots('-');
 
     expect(screen.getByTestId('personal-best')).toHaveTextContent(
-      /New personal best16/,
+      /Personal best16/,
     );
   });
 

@@ -9,7 +9,7 @@ import {
 } from 'components/NotableToggle';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii} from 'theme';
 import {ROW_HEIGHTS} from '../layout';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {FittedText} from './FittedText';

@@ -11,7 +11,7 @@ import {PersonalBestBadge} from './PersonalBestBadge';
 import type {BoardProps} from './types';
 
 /** Reserved for the lines that come and go, so that the score stays in place. */
-const SLOT_HEIGHT = 22;
+const SLOT_LINE_HEIGHT = 22;
 
 export function PlayerPanel({
   player,
@@ -26,6 +26,7 @@ export function PlayerPanel({
   const seatedVariant = isCelebrated ? 'gold' : 'plain';
   const color = isAtTable || isCelebrated ? 'text' : 'textMuted';
   const lineCount = layout.variant === 'landscape' ? 2 : 1;
+  const slotSize = {height: lineCount * SLOT_LINE_HEIGHT};
   const snookers = getSnookersNeeded(frame);
 
   return (
@@ -35,7 +36,7 @@ export function PlayerPanel({
       variant={isAtTable ? 'active' : seatedVariant}
       borderRadius={radii.lg}
       style={styles.panel}>
-      <View style={styles.badgeSlot}>
+      <View style={[styles.badgeSlot, slotSize]}>
         {personalBest !== null ? (
           <PersonalBestBadge points={personalBest} />
         ) : (
@@ -46,7 +47,6 @@ export function PlayerPanel({
         variant="heading"
         color={color}
         align="center"
-        numberOfLines={lineCount}
         style={styles.name}>
         {names[player]}
       </FittedText>
@@ -71,7 +71,7 @@ export function PlayerPanel({
           {matchState.framesWon[player]}
         </Text>
       </View>
-      <View style={[styles.snookersSlot, {height: lineCount * SLOT_HEIGHT}]}>
+      <View style={[styles.snookersSlot, slotSize]}>
         {snookers?.player === player && (
           <FittedText
             testID="snookers-needed"
@@ -90,7 +90,6 @@ export function PlayerPanel({
 const styles = StyleSheet.create({
   panel: {flex: 1, justifyContent: 'center', padding: 0},
   badgeSlot: {
-    height: SLOT_HEIGHT,
     alignItems: 'center',
     justifyContent: 'flex-end',
   },

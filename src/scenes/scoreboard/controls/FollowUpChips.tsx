@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.raised,
   },
-  denseChip: {flexBasis: 0, minWidth: sizes.touchTarget, paddingHorizontal: 1},
-  label: {lineHeight: 15},
+  denseChip: {minWidth: sizes.touchTarget, paddingHorizontal: 1},
+  label: {lineHeight: 15, letterSpacing: 0},
 });
