@@ -1,5 +1,8 @@
 import type {StorageService} from 'services/storage';
 
+/** The lowest limit of SQLite builds on a statement's bound variables. */
+export const MAX_KEYS_PER_STATEMENT = 999;
+
 type KeyPredicate = (key: string) => boolean;
 
 /** In-memory storage that records its I/O and fails on demand. */
@@ -32,6 +35,7 @@ export class FakeStorage implements StorageService {
   }
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
+    checkKeyCount(keys);
     throwOnMatch('read', keys, this.shouldFailRead);
     keys.forEach(key => this.readKeys.push(key));
     return Object.fromEntries(
@@ -49,12 +53,19 @@ export class FakeStorage implements StorageService {
   }
 
   async removeMany(keys: string[]): Promise<void> {
+    checkKeyCount(keys);
     throwOnMatch('write', keys, this.shouldFailWrite);
     keys.forEach(key => this.values.delete(key));
   }
 
   async getAllKeys(): Promise<string[]> {
     return [...this.values.keys()];
+  }
+}
+
+function checkKeyCount(keys: string[]): void {
+  if (keys.length > MAX_KEYS_PER_STATEMENT) {
+    throw new Error(`Too many SQL variables: ${keys.length}.`);
   }
 }
 

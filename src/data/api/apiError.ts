@@ -22,3 +22,8 @@ export function toApiError(error: unknown): ApiError {
     ? error
     : {status: null, code: 'internal_error', message: String(error)};
 }
+
+/** Whether the server refused the request's body, so that a retry cannot succeed. */
+export function isBodyRejected(error: ApiError): boolean {
+  return error.status === 413 || error.code === 'invalid_request';
+}

@@ -4,7 +4,7 @@ import type {Settings} from 'data/redux/settings/slice';
 import {sessionExpired} from 'data/session/actions';
 import type {SessionState} from 'data/session/types';
 import type {Services} from 'services/types';
-import type {ApiError} from './apiError';
+import {toApiError, type ApiError} from './apiError';
 import type {Error as ErrorBody} from './generated';
 
 /** Android's HTTP client has no timeout of its own. */
@@ -32,14 +32,11 @@ type RequestThunk<Body> = ThunkAction<
   UnknownAction
 >;
 
-function createHeaders({session, settings}: RequestState, {locale}: Services) {
-  const {language} = settings.values;
-  return {
-    // The server writes the sign-in mail in this language.
-    'Accept-Language':
-      language === 'system' ? locale.getLanguageCodes().join(',') : language,
-    Authorization: session.token ? `Bearer ${session.token}` : undefined,
-  };
+interface RequestContext {
+  apiUrl: string;
+  token: string | null;
+  /** The server writes the sign-in mail in the first one that it supports. */
+  languageCodes?: string[];
 }
 
 function convertAxiosError(error: unknown): ApiError {
@@ -53,30 +50,51 @@ function convertAxiosError(error: unknown): ApiError {
   return {code: 'unavailable', message, ...body, status};
 }
 
+/** Resolves to the response body, or rejects with an `ApiError`. */
+export async function sendHttpRequest<Body>(
+  request: ApiRequest,
+  {apiUrl, token, languageCodes}: RequestContext,
+): Promise<Body> {
+  try {
+    const response = await axios.request<Body>({
+      baseURL: apiUrl,
+      url: request.url,
+      method: request.method,
+      data: request.body,
+      params: request.params,
+      headers: {
+        'Accept-Language': languageCodes?.join(','),
+        Authorization: token ? `Bearer ${token}` : undefined,
+      },
+      timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      signal: request.signal,
+    });
+    return response.data;
+  } catch (error) {
+    throw convertAxiosError(error);
+  }
+}
+
 /**
  * Sends `request` with the store's own token. Rejects with an `ApiError`, and
  * expires the session if the server refuses the token.
  */
 export function sendRequest<Body>(request: ApiRequest): RequestThunk<Body> {
-  return async (dispatch, getState, {services}) => {
+  return async (dispatch, getState, {services: {config, locale}}) => {
+    const {session, settings} = getState();
+    const {language} = settings.values;
     try {
-      const response = await axios.request<Body>({
-        baseURL: services.config.apiUrl,
-        url: request.url,
-        method: request.method,
-        data: request.body,
-        params: request.params,
-        headers: createHeaders(getState(), services),
-        timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-        signal: request.signal,
+      return await sendHttpRequest<Body>(request, {
+        apiUrl: config.apiUrl,
+        token: session.token,
+        languageCodes:
+          language === 'system' ? locale.getLanguageCodes() : [language],
       });
-      return response.data;
     } catch (error) {
-      const apiError = convertAxiosError(error);
-      if (apiError.status === 401) {
+      if (toApiError(error).status === 401) {
         dispatch(sessionExpired());
       }
-      throw apiError;
+      throw error;
     }
   };
 }

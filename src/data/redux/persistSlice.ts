@@ -33,7 +33,7 @@ export function persistSlice<State extends object>(
       return;
     }
     storedState = state;
-    // A stored initial state would hide an older generation for good.
+    // A stored initial state would permanently shadow an older generation.
     if (shallowEqual(state, initialState)) {
       storage.removeValues([name]);
     } else {

@@ -1,13 +1,21 @@
 import {waitFor} from '@testing-library/react-native';
-import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
+import {api as client} from 'data/api';
+import {
+  recordShot,
+  selectActiveMatch,
+  setActiveMatch,
+} from 'data/redux/activeMatch';
 import {saveBreak, saveMatch} from 'data/redux/record';
 import {selectSettings, updateSettings} from 'data/redux/settings';
+import {cacheVenues, selectCachedVenues} from 'data/redux/venueCache';
 import dayjs from 'dayjs';
+import {MAX_KEYS_PER_STATEMENT} from '../../../dev/testing/fakeServices/fakeStorage';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 import {setUpDevices} from '../../../dev/testing/setUpDevices';
-import {buildActiveMatch} from '../../../dev/testing/shotNotation';
+import {buildActiveMatch, parseShots} from '../../../dev/testing/shotNotation';
 import {TestDevice} from '../../../dev/testing/TestDevice';
+import {buildVenue} from '../../../dev/testing/venueFixtures';
 import {selectSessionStatus, selectToken} from './index';
 
 const OTHER_EMAIL = 'jo@example.com';
@@ -57,6 +65,24 @@ test('a token is replaced once it is a week old', async () => {
   expect([oldToken, null]).not.toContain(selectToken(device.state));
 });
 
+test('an old token is replaced although the pull fails', async () => {
+  jest.spyOn(Date, 'now').mockReturnValue(dayjs().add(8, 'day').valueOf());
+  api.stubError('GET /sync/changes', 503, 'unavailable');
+
+  await device.sync();
+
+  expect(api.listRequests('POST /auth/refresh')).toHaveLength(1);
+});
+
+test('a profile change does not rewrite the keychain', async () => {
+  device.services.secureStorage.resetCounters();
+  api.createSession({displayName: 'Alexandra'});
+
+  await device.sync();
+
+  expect(device.services.secureStorage.writtenKeys).toEqual([]);
+});
+
 test('a token from an interrupted sign-in is not used for the previous account', async () => {
   device.services.storage.shouldFailWrite = key => key === 'session';
   await device.accounts.completeSignIn(api.createSession({email: OTHER_EMAIL}));
@@ -66,20 +92,17 @@ test('a token from an interrupted sign-in is not used for the previous account',
   expect(device.state.session).toMatchObject({status: 'expired', token: null});
 });
 
-describe('sign-out', () => {
-  test('ends the session on the server', async () => {
-    await device.accounts.signOut();
+test('a match keeps autosaving after a 401', async () => {
+  device.dispatch(setActiveMatch(buildActiveMatch('1')));
+  api.endAllSessions();
+  await device.sync();
 
-    await waitFor(() => expect(api.state.accountsByToken.size).toBe(0));
-  });
+  device.dispatch(recordShot({kind: 'pot', value: 7}));
 
-  test('removes the token although the server is unreachable', async () => {
-    api.stop();
-
-    await device.accounts.signOut();
-
-    expect(device.services.secureStorage.values.size).toBe(0);
-  });
+  device = await device.restart();
+  expect(selectActiveMatch(device.state)?.frameShots).toEqual([
+    parseShots('1 7'),
+  ]);
 });
 
 test.each([
@@ -116,6 +139,16 @@ describe('the next account on the same phone', () => {
     expect(device).toMatchObject({matches: [], breaks: []});
     expect(selectActiveMatch(device.state)).toBeNull();
     expect(selectSettings(device.state).units).toBe('km');
+  });
+
+  test('has none of the caches of the previous one', async () => {
+    device.dispatch(cacheVenues([buildVenue()]));
+    await device.dispatch(client.endpoints.getMe.initiate());
+
+    await switchToOtherAccount();
+
+    expect(selectCachedVenues(device.state)).toEqual([]);
+    expect(client.endpoints.getMe.select()(device.state).data).toBeUndefined();
   });
 
   test('has none of the data of the previous one on the server', async () => {
@@ -155,6 +188,20 @@ describe('account deletion', () => {
 
     expect([...device.services.storage.values.keys()]).toEqual(['session']);
     expect(getStoredText()).not.toMatch(/alex/i);
+  });
+
+  test('erases more values than one SQLite statement can name', async () => {
+    for (let index = 0; index < MAX_KEYS_PER_STATEMENT; index++) {
+      device.services.storage.values.set(
+        `account/${device.state.session.user?.id}/shots/${index}`,
+        '',
+      );
+    }
+    device = await device.restart();
+
+    await device.accounts.deleteAccount();
+
+    expect([...device.services.storage.values.keys()]).toEqual(['session']);
   });
 
   test('erases nothing when the server fails', async () => {

@@ -1,9 +1,9 @@
 import type {User} from 'data/api';
 import type {DeviceStorage} from 'data/storage/DeviceStorage';
-import {decodeValue, encodeValue} from 'data/storage/format';
 import type {SecureStorageService} from 'services/secureStorage';
 import {v4 as createUuid} from 'uuid';
 import {z} from 'zod';
+import {readSecret, writeSecret} from './keychain';
 import {createSignedOutSession} from './slice';
 import {SESSION_STATUSES, type SessionState} from './types';
 
@@ -31,6 +31,8 @@ const credentialSchema = z.object({userId: z.string(), token: z.string()});
 
 /** Keeps the token in the keychain, and the rest of the session in storage. */
 export class SessionStorage {
+  private token: string | null = null;
+
   constructor(
     private readonly storage: DeviceStorage,
     private readonly keychain: SecureStorageService,
@@ -47,22 +49,38 @@ export class SessionStorage {
     if (session.status !== 'signedIn') {
       return {...session, token: null};
     }
-    const text = await this.keychain.getItem(CREDENTIAL_KEY).catch(() => null);
-    const credential = decodeValue(text ?? '', credentialSchema);
-    return credential && credential.userId === session.user?.id
-      ? {...session, token: credential.token}
-      : {...session, status: 'expired', token: null};
+    const credential = await this.readCredential();
+    if (!credential || credential.userId !== session.user?.id) {
+      return {...session, status: 'expired', token: null};
+    }
+    this.token = credential.token;
+    return {...session, token: credential.token};
   }
 
   async writeSession({token, ...session}: SessionState): Promise<void> {
     this.storage.writeValues([[SESSION_NAME, session]]);
-    const keychainWrite = token
-      ? this.keychain.setItem(
-          CREDENTIAL_KEY,
-          encodeValue({userId: session.user?.id, token}),
-        )
-      : this.keychain.removeItem(CREDENTIAL_KEY);
-    // After a keychain failure the token still works until the next launch.
-    await Promise.allSettled([keychainWrite, this.storage.flush()]);
+    // iOS replaces a keychain item in two steps, so an unchanged one is skipped.
+    if (token === null) {
+      await this.removeToken();
+    } else if (token !== this.token) {
+      this.token = token;
+      const credential = {userId: session.user?.id, token};
+      await writeSecret(this.keychain, CREDENTIAL_KEY, credential);
+    }
+    await this.storage.flush();
+  }
+
+  /** Also finds the token of an earlier installation, which iOS keeps. */
+  async findToken(): Promise<string | undefined> {
+    return this.token ?? (await this.readCredential())?.token;
+  }
+
+  removeToken(): Promise<void> {
+    this.token = null;
+    return writeSecret(this.keychain, CREDENTIAL_KEY, null);
+  }
+
+  private readCredential() {
+    return readSecret(this.keychain, CREDENTIAL_KEY, credentialSchema);
   }
 }

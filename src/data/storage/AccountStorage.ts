@@ -34,6 +34,17 @@ export class AccountStorage {
     return values.filter(value => value !== undefined);
   }
 
+  readShadowedValues<Value>(
+    namePrefix: string,
+    schema: ZodType<Value>,
+  ): Promise<Value[]> {
+    return this.device.readShadowedValues(this.prefix + namePrefix, schema);
+  }
+
+  listUnreadableKeys(namePrefix: string): string[] {
+    return this.device.listUnreadableKeys(this.prefix + namePrefix);
+  }
+
   writeValues(entries: [name: string, value: unknown][]): void {
     if (this.isWritable) {
       this.device.writeValues(
@@ -49,6 +60,12 @@ export class AccountStorage {
   removeValues(names: string[]): void {
     if (this.isWritable) {
       this.device.removeValues(names.map(name => this.prefix + name));
+    }
+  }
+
+  eraseValues(names: string[]): void {
+    if (this.isWritable) {
+      this.device.eraseValues(names.map(name => this.prefix + name));
     }
   }
 

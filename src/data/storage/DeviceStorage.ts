@@ -3,7 +3,8 @@ import {createEmitter} from 'services/subscription';
 import type {ZodType} from 'zod';
 import {decodeValue, encodeValue} from './format';
 import {KeyIndex} from './KeyIndex';
-import {readTexts, splitIntoChunks, type StoredTexts} from './readTexts';
+import {readTexts, type StoredTexts} from './readTexts';
+import {splitKeys} from './splitKeys';
 import {WriteQueue, type WriteBatch} from './WriteQueue';
 
 export interface StorageStatus {
@@ -20,6 +21,8 @@ export class DeviceStorage {
   readonly statusChanges = createEmitter<StorageStatus>();
   private readonly index: KeyIndex;
   private readonly queue: WriteQueue;
+  /** The keys whose latest read failed. */
+  private readonly unreadableKeys = new Set<string>();
 
   private constructor(
     private readonly service: StorageService,
@@ -44,6 +47,10 @@ export class DeviceStorage {
     return this.index.listNames(prefix);
   }
 
+  listUnreadableKeys(prefix: string): string[] {
+    return [...this.unreadableKeys].filter(key => key.startsWith(prefix));
+  }
+
   /** Returns one value per name, or undefined if it is absent or unreadable. */
   async readValues<Value>(
     names: string[],
@@ -58,10 +65,25 @@ export class DeviceStorage {
       const value = decodeValue(texts.get(key) ?? '', schema);
       if (value === undefined) {
         this.index.protectKey(key);
+        this.unreadableKeys.add(key);
         this.setStatus('hasUnreadableData', true);
+      } else {
+        this.unreadableKeys.delete(key);
       }
       return value;
     });
+  }
+
+  /** Reads the readable values under `prefix` that have a later generation. */
+  async readShadowedValues<Value>(
+    prefix: string,
+    schema: ZodType<Value>,
+  ): Promise<Value[]> {
+    const keys = this.index.listShadowedKeys(prefix);
+    const texts = await this.readKeys(keys);
+    return keys
+      .map(key => decodeValue(texts.get(key) ?? '', schema))
+      .filter(value => value !== undefined);
   }
 
   /** Queues one transaction behind all earlier writes and removals. */
@@ -74,17 +96,16 @@ export class DeviceStorage {
     this.queue.enqueue(batch);
   }
 
+  /** Removes the latest generation of each value, unless it is protected. */
   removeValues(names: string[]): void {
     this.removeKeys(
       names.flatMap(name => this.index.getWritableKey(name) ?? []),
     );
   }
 
-  /** Removes every value under `prefix`, unreadable ones included. */
-  eraseValues(prefix: string): void {
-    this.removeKeys(
-      this.listNames(prefix).flatMap(name => this.index.getKeys(name)),
-    );
+  /** Removes every generation of each value, unreadable ones included. */
+  eraseValues(names: string[]): void {
+    this.removeKeys(names.flatMap(name => this.index.getKeys(name)));
   }
 
   /**
@@ -92,7 +113,7 @@ export class DeviceStorage {
    * stays as an older generation. Repeating an interrupted call completes it.
    */
   async moveValues(sourcePrefix: string, targetPrefix: string): Promise<void> {
-    for (const names of splitIntoChunks(this.listNames(sourcePrefix))) {
+    for (const names of splitKeys(this.listNames(sourcePrefix))) {
       const moves = names.flatMap(name =>
         this.index.getKeys(name).map(sourceKey => ({
           sourceKey,

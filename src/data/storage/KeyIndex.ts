@@ -33,6 +33,13 @@ export class KeyIndex {
     return [...this.keysByName.keys()].filter(name => name.startsWith(prefix));
   }
 
+  /** Lists the keys under `prefix` that have a later generation. */
+  listShadowedKeys(prefix: string): string[] {
+    return [...this.keysByName.values()]
+      .filter(keys => keys.length > 1 && keys[0].startsWith(prefix))
+      .flatMap(keys => keys.slice(0, -1));
+  }
+
   getKeys(name: string): string[] {
     return this.keysByName.get(name) ?? [];
   }

@@ -1,4 +1,5 @@
 import type {StorageService} from 'services/storage';
+import {splitKeys} from './splitKeys';
 
 const RETRY_DELAY_MS = 3000;
 
@@ -88,8 +89,8 @@ export class WriteQueue {
     if (removedKeys.length < batch.size) {
       await this.service.setMany(texts);
     }
-    if (removedKeys.length > 0) {
-      await this.service.removeMany(removedKeys);
+    for (const keys of splitKeys(removedKeys)) {
+      await this.service.removeMany(keys);
     }
   }
 }

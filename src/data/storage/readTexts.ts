@@ -1,17 +1,8 @@
 import type {StorageService} from 'services/storage';
-
-const KEYS_PER_READ = 200;
+import {splitKeys} from './splitKeys';
 
 /** Text by key: null for an absent key, and no entry for a failed read. */
 export type StoredTexts = Map<string, string | null>;
-
-export function splitIntoChunks(items: string[]): string[][] {
-  const chunks: string[][] = [];
-  for (let start = 0; start < items.length; start += KEYS_PER_READ) {
-    chunks.push(items.slice(start, start + KEYS_PER_READ));
-  }
-  return chunks;
-}
 
 async function readChunk(
   service: StorageService,
@@ -36,7 +27,7 @@ export async function readTexts(
   keys: string[],
 ): Promise<StoredTexts> {
   const chunks = await Promise.all(
-    splitIntoChunks(keys).map(chunk => readChunk(service, chunk)),
+    splitKeys(keys).map(chunk => readChunk(service, chunk)),
   );
   return new Map(chunks.flat());
 }

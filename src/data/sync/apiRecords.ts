@@ -81,16 +81,30 @@ export function decodeMatch(
   };
 }
 
+function decodeSupportedMatch(
+  version: RecordVersion,
+  match: Match,
+): MatchWithShots | undefined {
+  try {
+    return decodeMatch(version, match);
+  } catch {
+    return undefined;
+  }
+}
+
+/** Omits a match of a later app version, so that it blocks no other record. */
 export function decodeMatchRecords(records: MatchRecord[]): RecordChanges {
   const matches: MatchEntry[] = [];
   const shots: MatchShots[] = [];
   for (const record of records) {
-    if (record.match) {
-      const {summary, frameShots} = decodeMatch(record, record.match);
-      matches.push(createSyncedEntry(record, summary));
-      shots.push({matchId: record.id, frameShots});
-    } else {
+    if (!record.match) {
       matches.push(createSyncedEntry<never>(record, null));
+      continue;
+    }
+    const match = decodeSupportedMatch(record, record.match);
+    if (match) {
+      matches.push(createSyncedEntry(record, match.summary));
+      shots.push({matchId: record.id, frameShots: match.frameShots});
     }
   }
   return {matches, shots};

@@ -11,7 +11,12 @@ import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 import {setUpDevices} from '../../../dev/testing/setUpDevices';
 import {buildActiveMatch} from '../../../dev/testing/shotNotation';
 import type {TestDevice} from '../../../dev/testing/TestDevice';
-import {resumeRemoteMatch, useRemoteMatches, type RemoteMatch} from './index';
+import {
+  resumeRemoteMatch,
+  selectSyncStatus,
+  useRemoteMatches,
+  type RemoteMatch,
+} from './index';
 
 const activeMatch = buildActiveMatch('1 7');
 const savedMatch = buildSavedMatch('1 7 WIN_A', {id: activeMatch.id});
@@ -59,6 +64,22 @@ test('the match is backed up when the app goes to the background', async () => {
 
   await waitUntilBackedUp(phone);
 });
+
+test.each([
+  [400, 'invalid_request', 'idle'],
+  [503, 'unavailable', 'failed'],
+] as const)(
+  'a backup that gets %i %s leaves the sync %s',
+  async (status, code, expectedPhase) => {
+    const {deviceId} = phone.state.session;
+    api.stubError(`PUT /sync/active-matches/${deviceId}`, status, code);
+    phone.dispatch(setActiveMatch(buildActiveMatch('1')));
+
+    await phone.sync();
+
+    expect(selectSyncStatus(phone.state).phase).toBe(expectedPhase);
+  },
+);
 
 test('Save clears the backup', async () => {
   await phone.dispatch(saveMatch(savedMatch));

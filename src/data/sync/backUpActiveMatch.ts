@@ -1,4 +1,5 @@
-import {api} from 'data/api';
+import {api, toApiError} from 'data/api';
+import {isBodyRejected} from 'data/api/apiError';
 import {selectActiveMatch} from 'data/redux/activeMatch';
 import type {AppThunk} from 'data/redux/store';
 import {selectDeviceId} from 'data/session/slice';
@@ -27,9 +28,13 @@ export function backUpActiveMatch(): AppThunk<Promise<void>> {
     const {putActiveMatch, deleteActiveMatch} = api.endpoints;
     const id = selectDeviceId(getState());
     if (activeMatch) {
-      await dispatch(
+      const {error} = await dispatch(
         putActiveMatch.initiate({id, activeMatch}, {track: false}),
-      ).unwrap();
+      );
+      // Retrying a rejected version would fail every sync until the match ends.
+      if (error && !isBodyRejected(toApiError(error))) {
+        throw error;
+      }
       storage.writeValue(BACKUP_VERSION_NAME, version);
     } else {
       await dispatch(deleteActiveMatch.initiate({id}, {track: false})).unwrap();

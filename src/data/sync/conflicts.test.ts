@@ -64,6 +64,16 @@ describe('when two devices edit one break offline', () => {
   });
 });
 
+test('a tie keeps the copy that reached the server first', async () => {
+  const clockTime = dayjs().add(1, 'second');
+  await editNote(phone, 'first', clockTime);
+  await editNote(tablet, 'second', clockTime);
+
+  await syncInOrder(phone, tablet);
+
+  expect(getNotes()).toEqual(['first', 'first']);
+});
+
 test('a clock a year ahead does not freeze a record', async () => {
   await editNote(phone, 'from the future', dayjs().add(1, 'year'));
   await syncInOrder(phone, tablet);

@@ -4,14 +4,17 @@ import {selectBreakEntry, selectMatchEntry} from 'data/redux/record/selectors';
 import type {RecordEntry} from 'data/redux/record/types';
 import type {AppThunk} from 'data/redux/store';
 import {selectUser, userReceived} from 'data/session/slice';
-import {z} from 'zod';
 import {decodeBreakRecords, decodeMatchRecords} from './apiRecords';
+import {
+  INITIAL_CURSOR,
+  readCursor,
+  resetCursorForUnreadableRecords,
+  writeCursor,
+} from './cursor';
 import {downloadProgressed} from './slice';
 import {getChanges} from './syncRequests';
 
-const CURSOR_NAME = 'cursor';
-
-/** A pending edit is kept for the server to judge, but a deletion is final. */
+/** A pending edit stays until its upload resolves the conflict. A deletion is final. */
 function shouldAdopt(
   record: MatchRecord | BreakRecord,
   entry: RecordEntry | undefined,
@@ -39,12 +42,13 @@ function commitPage(page: Changes): AppThunk<Promise<void>> {
 /** Pulls every page after the stored cursor. */
 export function downloadChanges(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {storage}) => {
-    let cursor = await storage.readValue(CURSOR_NAME, z.string());
+    await resetCursorForUnreadableRecords(storage);
+    let cursor = await readCursor(storage);
     let recordCount = 0;
     let hasMore = true;
     while (hasMore) {
       // A routine pull of one page is too short to show progress for.
-      if (cursor === undefined || recordCount > 0) {
+      if (cursor === INITIAL_CURSOR || recordCount > 0) {
         dispatch(downloadProgressed(recordCount));
       }
       const userBeforeRequest = selectUser(getState());
@@ -55,7 +59,7 @@ export function downloadChanges(): AppThunk<Promise<void>> {
       }
       await dispatch(commitPage(page));
       if (page.cursor !== cursor) {
-        storage.writeValue(CURSOR_NAME, page.cursor);
+        writeCursor(storage, page.cursor);
       }
       recordCount += page.matches.length + page.breaks.length;
       ({cursor, hasMore} = page);

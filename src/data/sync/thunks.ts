@@ -22,13 +22,14 @@ function attemptSync(): AppThunk<ReturnType<Attempt>> {
       return 'done';
     }
     try {
+      // The refresh is first, so that no failing step lets the token expire.
+      await dispatch(refreshTokenIfOld());
       await dispatch(uploadRecord());
       await dispatch(downloadChanges());
-      await dispatch(refreshTokenIfOld());
       await dispatch(uploadSettings());
       await dispatch(backUpActiveMatch());
     } catch {
-      // Otherwise reconnecting or signing in starts the next attempt.
+      // Offline or after a 401, reconnecting or signing in starts the next attempt.
       if (selectIsOnline(getState()) && isSignedIn(getState())) {
         dispatch(syncFailed());
         return 'retry';

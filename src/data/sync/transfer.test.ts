@@ -3,12 +3,15 @@ import type {BreakBatch} from 'data/api';
 import {loadMatchShots, saveBreak, saveMatch} from 'data/redux/record';
 import {watchState} from 'data/redux/watchState';
 import {createSavedMatch} from 'domain/record/savedMatch';
+import type {Shot} from 'domain/scoring/types';
 import {HttpError} from '../../../dev/fake-api/http';
+import {storeRecord} from '../../../dev/fake-api/records';
 import {generateMatch} from '../../../dev/testing/matchGenerator';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 import {setUpDevices} from '../../../dev/testing/setUpDevices';
 import type {TestDevice} from '../../../dev/testing/TestDevice';
+import {encodeMatch} from './apiRecords';
 import {
   retryRefusedRecords,
   selectPendingCount,
@@ -33,6 +36,15 @@ beforeEach(async () => {
 async function saveBreaks(breakCount: number): Promise<void> {
   for (let index = 0; index < breakCount; index++) {
     await phone.dispatch(saveBreak(buildBreak()));
+  }
+}
+
+async function saveLongMatches(matchCount: number): Promise<void> {
+  for (let seed = 0; seed < matchCount; seed++) {
+    const match = generateMatch(seed, {bestOf: 35});
+    await phone.dispatch(
+      saveMatch(createSavedMatch(match, 'finished', match.updatedAt)),
+    );
   }
 }
 
@@ -86,12 +98,7 @@ test('a retry after a lost response duplicates nothing', async () => {
 
 test('more than 1 MiB of best-of-35 matches is uploaded in a few batches', async () => {
   const matchCount = 30;
-  for (let seed = 0; seed < matchCount; seed++) {
-    const match = generateMatch(seed, {bestOf: 35});
-    await phone.dispatch(
-      saveMatch(createSavedMatch(match, 'finished', match.updatedAt)),
-    );
-  }
+  await saveLongMatches(matchCount);
 
   await transferToTablet();
 
@@ -115,6 +122,36 @@ test('a batch that a proxy finds too large is split', async () => {
 
   expect(selectPendingCount(phone.state)).toBe(0);
   expect(selectRefusedRecords(phone.state)).toEqual([]);
+});
+
+test('a failed batch does not undo the batches that were sent with it', async () => {
+  await saveLongMatches(8);
+  api.interceptResponse = () => {
+    api.interceptResponse = null;
+    return 'drop';
+  };
+
+  await phone.sync();
+
+  const syncStates = phone.matches.map(({id}) =>
+    selectRecordSyncState(phone.state, id),
+  );
+  expect(new Set(syncStates)).toEqual(new Set(['pending', 'synced']));
+});
+
+test('a match with a shot of a later app version blocks no other record', async () => {
+  const frameShots = [[{kind: 'unknownKind'} as unknown as Shot]];
+  await phone.dispatch(saveMatch(savedMatch));
+  const account = api.state.getAccount('alex@example.com');
+  storeRecord(
+    account,
+    account.matches,
+    encodeMatch({...buildSavedMatch('1 WIN_A'), frameShots}),
+  );
+
+  await transferToTablet();
+
+  expect(tablet.matches).toMatchObject([{id: matchId}]);
 });
 
 test('an upload reports its progress', async () => {

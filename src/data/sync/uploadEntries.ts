@@ -1,4 +1,5 @@
-import {toApiError, type ApiError, type UploadStatus} from 'data/api';
+import {toApiError, type UploadStatus} from 'data/api';
+import {isBodyRejected} from 'data/api/apiError';
 import {commitChanges} from 'data/redux/record/persistence';
 import type {
   RecordChanges,
@@ -8,8 +9,8 @@ import type {
 import type {AppThunk, RootState} from 'data/redux/store';
 import {recordsUploaded} from './slice';
 
-/** A UTF-16 code unit takes at most 3 bytes, so a batch fits the API's 1 MiB. */
-const MAX_BATCH_CODE_UNITS = 150_000;
+/** A batch ends at this JSON length, which a weak connection sends in time. */
+const TARGET_BATCH_LENGTH = 150_000;
 /** Concurrent requests overlap their round trips and the server's validation. */
 const MAX_CONCURRENT_BATCHES = 4;
 
@@ -37,10 +38,6 @@ interface Upload<Content, ApiRecord> {
   record: ApiRecord;
 }
 
-function isBodyRejected(error: ApiError): boolean {
-  return error.status === 413 || error.code === 'invalid_request';
-}
-
 /** Halves a batch that is rejected as a whole, until the cause is one record. */
 function sendRecords<Content, ApiRecord>(
   adapter: UploadAdapter<Content, ApiRecord>,
@@ -66,18 +63,45 @@ function sendRecords<Content, ApiRecord>(
   };
 }
 
-function uploadBatches<Content, ApiRecord>(
+/** Encodes and removes entries from the end of `stack` until a batch is full. */
+function popBatch<Content, ApiRecord>(
   adapter: UploadAdapter<Content, ApiRecord>,
-  batches: Upload<Content, ApiRecord>[][],
+  stack: RecordEntry<Content>[],
+): AppThunk<Promise<Upload<Content, ApiRecord>[]>> {
+  return async dispatch => {
+    const batch: Upload<Content, ApiRecord>[] = [];
+    let batchLength = 0;
+    while (
+      batch.length < adapter.maxBatchSize &&
+      batchLength < TARGET_BATCH_LENGTH
+    ) {
+      const entry = stack.pop();
+      if (!entry) {
+        break;
+      }
+      const record = await dispatch(adapter.encodeEntry(entry));
+      if (record !== null) {
+        batch.push({entry, record});
+        batchLength += JSON.stringify(record).length;
+      }
+    }
+    return batch;
+  };
+}
+
+function uploadBatch<Content, ApiRecord>(
+  adapter: UploadAdapter<Content, ApiRecord>,
+  batch: Upload<Content, ApiRecord>[],
 ): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const requests = batches
-      .map(batch => batch.map(upload => upload.record))
-      .map(records => dispatch(sendRecords(adapter, records)));
-    const results = (await Promise.all(requests)).flat();
+    if (batch.length === 0) {
+      return;
+    }
+    const records = batch.map(upload => upload.record);
+    const results = await dispatch(sendRecords(adapter, records));
     const storedRecords: ApiRecord[] = [];
     const entries: RecordEntry<Content>[] = [];
-    batches.flat().forEach(({entry}, index) => {
+    batch.forEach(({entry}, index) => {
       // An entry that was edited during its upload stays pending.
       if (adapter.selectEntry(getState(), entry.id) !== entry) {
         return;
@@ -92,45 +116,38 @@ function uploadBatches<Content, ApiRecord>(
         entries.push({...entry, syncState: 'synced'});
       }
     });
+    // Both commits start in this tick, so no edit can come between them.
     await Promise.all([
       dispatch(commitChanges(adapter.createChanges(entries))),
       dispatch(commitChanges(adapter.decodeRecords(storedRecords))),
     ]);
-    dispatch(recordsUploaded(results.length));
+    dispatch(recordsUploaded(batch.length));
   };
 }
 
-/** Uploads `entries` in capped batches, without loading all shots at once. */
+/**
+ * Uploads `entries` without loading all shots at once. Each batch commits its own
+ * results, so a failed one undoes no progress. Rejects with the first failure.
+ */
 export function uploadEntries<Content, ApiRecord>(
   adapter: UploadAdapter<Content, ApiRecord>,
   entries: RecordEntry<Content>[],
 ): AppThunk<Promise<void>> {
   return async dispatch => {
-    const fullBatches: Upload<Content, ApiRecord>[][] = [];
-    let batch: Upload<Content, ApiRecord>[] = [];
-    let batchLength = 0;
-    for (const entry of entries) {
-      const record = await dispatch(adapter.encodeEntry(entry));
-      if (record === null) {
-        continue;
+    const stack = [...entries].reverse();
+    const activeUploads: Promise<unknown>[] = [];
+    const errors: unknown[] = [];
+    while (stack.length > 0 && errors.length === 0) {
+      const batch = await dispatch(popBatch(adapter, stack));
+      const upload = dispatch(uploadBatch(adapter, batch));
+      activeUploads.push(upload.catch(error => errors.push(error)));
+      if (activeUploads.length === MAX_CONCURRENT_BATCHES) {
+        await activeUploads.shift();
       }
-      const recordLength = JSON.stringify(record).length;
-      const isBatchFull =
-        batch.length === adapter.maxBatchSize ||
-        batchLength + recordLength > MAX_BATCH_CODE_UNITS;
-      if (isBatchFull && batch.length > 0) {
-        fullBatches.push(batch);
-        batch = [];
-        batchLength = 0;
-      }
-      if (fullBatches.length === MAX_CONCURRENT_BATCHES) {
-        await dispatch(uploadBatches(adapter, fullBatches.splice(0)));
-      }
-      batch.push({entry, record});
-      batchLength += recordLength;
     }
-    if (batch.length > 0) {
-      await dispatch(uploadBatches(adapter, [...fullBatches, batch]));
+    await Promise.all(activeUploads);
+    if (errors.length > 0) {
+      throw errors[0];
     }
   };
 }

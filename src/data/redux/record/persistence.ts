@@ -1,3 +1,4 @@
+import type {AccountStorage} from 'data/storage/AccountStorage';
 import {
   breakSchema,
   frameShotsSchema,
@@ -7,7 +8,7 @@ import type {Shot} from 'domain/scoring/types';
 import {z} from 'zod';
 import type {AppThunk} from '../store';
 import {breaksRemoved, entriesChanged} from './slice';
-import type {RecordChanges} from './types';
+import type {RecordChanges, RecordEntry} from './types';
 
 // Android cannot read a value above about 2 MB, so each record is its own value.
 const MATCH_PREFIX = 'match/';
@@ -27,12 +28,39 @@ const matchEntrySchema = entrySchema.extend({
 });
 const breakEntrySchema = entrySchema.extend({content: breakSchema.nullable()});
 
+function supersedesEntry(edit: RecordEntry, entry: RecordEntry): boolean {
+  const isNewer = edit.content === null || edit.updatedAt > entry.updatedAt;
+  return edit.id === entry.id && entry.content !== null && isNewer;
+}
+
+/**
+ * While a pending entry is unreadable, a pull can store the server's older copy
+ * as a later generation. Such an entry is listed last, so that it takes effect.
+ */
+async function readEntries<Entry extends RecordEntry>(
+  storage: AccountStorage,
+  prefix: string,
+  schema: z.ZodType<Entry>,
+): Promise<Entry[]> {
+  const entries = await storage.readAllValues(prefix, schema);
+  const shadowedEdits = (await storage.readShadowedValues(prefix, schema))
+    .filter(edit => edit.syncState === 'pending')
+    .filter(edit => entries.some(entry => supersedesEntry(edit, entry)));
+  return [...entries, ...shadowedEdits];
+}
+
+export function listUnreadableRecordKeys(storage: AccountStorage): string[] {
+  return [MATCH_PREFIX, SHOTS_PREFIX, BREAK_PREFIX].flatMap(prefix =>
+    storage.listUnreadableKeys(prefix),
+  );
+}
+
 /** Loads every summary and break into the store, and no shots. */
 export function loadRecord(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {storage}) => {
     const [matches, breaks] = await Promise.all([
-      storage.readAllValues(MATCH_PREFIX, matchEntrySchema),
-      storage.readAllValues(BREAK_PREFIX, breakEntrySchema),
+      readEntries(storage, MATCH_PREFIX, matchEntrySchema),
+      readEntries(storage, BREAK_PREFIX, breakEntrySchema),
     ]);
     dispatch(entriesChanged({matches, breaks}));
   };
@@ -55,7 +83,7 @@ export function removeMatchDetails(matchIds: string[]): AppThunk {
         ({content}) => content?.matchId && matchIdSet.has(content.matchId),
       )
       .map(entry => entry.id);
-    storage.removeValues([
+    storage.eraseValues([
       ...matchIds.map(id => SHOTS_PREFIX + id),
       ...breakIds.map(id => BREAK_PREFIX + id),
     ]);

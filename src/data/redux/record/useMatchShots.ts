@@ -1,6 +1,9 @@
+import {syncNow} from 'data/sync/thunks';
 import type {Shot} from 'domain/scoring/types';
 import {useCallback, useEffect, useState} from 'react';
+import {selectIsOnline} from '../device';
 import {useAppDispatch} from '../hooks';
+import type {AppThunk} from '../store';
 import {loadMatchShots} from './persistence';
 
 interface MatchShotsResult {
@@ -14,6 +17,20 @@ interface CompletedRead {
   frameShots: Shot[][] | null;
 }
 
+/** A sync restores unreadable shots from the server. */
+function loadOrRestoreShots(
+  matchId: string,
+): AppThunk<Promise<Shot[][] | null>> {
+  return async (dispatch, getState) => {
+    const frameShots = await dispatch(loadMatchShots(matchId));
+    if (frameShots || !selectIsOnline(getState())) {
+      return frameShots;
+    }
+    await dispatch(syncNow());
+    return dispatch(loadMatchShots(matchId));
+  };
+}
+
 /** Reads a saved match's shots, which the store does not hold. */
 export function useMatchShots(matchId: string): MatchShotsResult {
   const dispatch = useAppDispatch();
@@ -24,7 +41,7 @@ export function useMatchShots(matchId: string): MatchShotsResult {
   useEffect(() => {
     let isCurrent = true;
     if (isLoading) {
-      void dispatch(loadMatchShots(matchId)).then(frameShots => {
+      void dispatch(loadOrRestoreShots(matchId)).then(frameShots => {
         if (isCurrent) {
           setRead({matchId, frameShots});
         }
