@@ -1,8 +1,9 @@
 import type {Page} from '@playwright/test';
 import {applyOffset} from 'domain/geography/offset';
 import type {Account} from '../dev/stack/apiClient';
-import {createAccount, openSignedIn} from './support/accounts';
+import {openSignedIn} from './support/accounts';
 import {createPlayerWithBreak} from './support/breakBoard';
+import {createMember} from './support/community';
 import {expect, test} from './support/fixtures';
 import {
   createRandomPosition,
@@ -13,7 +14,7 @@ import {
 } from './support/venues';
 
 async function openVenuesTab(page: Page): Promise<Account> {
-  const account = await createAccount();
+  const account = await createMember();
   await openSignedIn(page, account);
   await page.getByTestId('tab-venues').click();
   return account;

@@ -7,7 +7,10 @@ import {
   openSignedIn,
 } from '../support/accounts';
 import {createPlayerWithBreak} from '../support/breakBoard';
+import {createMember} from '../support/community';
+import {expectVisible} from '../support/expectVisible';
 import {expect} from '../support/fixtures';
+import {failRequest, suspendRequest} from '../support/requestFaults';
 import {defineScreenState} from '../support/screenStates';
 import {
   createVenue,
@@ -23,16 +26,8 @@ const LONG_VENUE = {
   address: 'Bürgermeister-Mustermann-Straße 147, Mönchengladbach',
 };
 
-const failRequest = (route: Route) =>
-  route.fulfill({status: 500, json: {code: 'internal_error', message: ''}});
-const suspendRequest = () => {};
-
-function expectVisible(page: Page, testId: string) {
-  return expect(page.getByTestId(testId).last()).toBeVisible();
-}
-
 async function openVenuesTab(page: Page) {
-  const account = await createAccount();
+  const account = await createMember();
   await openSignedIn(page, account);
   await page.getByTestId('tab-venues').click();
   return account;
