@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
+import {Ellipse, G, Path, Rect} from 'react-native-svg';
 import {colors, gradients} from 'theme';
 import type {BallPosition} from './PositionedBalls';
 

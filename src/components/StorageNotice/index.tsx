@@ -4,18 +4,16 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import {View} from 'react-native';
 import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
-import {Banner, type BannerProps} from 'components/Banner';
 import {retryStorageWrites, selectStorageStatus} from 'data/redux/device';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {useTranslation} from 'i18n';
-import {spacing} from 'theme';
+import {NoticeBar, type Notice} from './NoticeBar';
 
-function useStorageBanner(): BannerProps | null {
+function useStorageNotice(): Notice | null {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {hasWriteFailure, hasUnreadableData} =
@@ -25,23 +23,17 @@ function useStorageBanner(): BannerProps | null {
   if (hasWriteFailure) {
     return {
       testID: 'storage-write-failure',
-      tone: 'error',
       message: t('account.storage.writeFailure'),
-      action: {
-        label: t('common.retry'),
-        onPress: () => dispatch(retryStorageWrites()),
-      },
+      actionLabel: t('common.retry'),
+      onPress: () => dispatch(retryStorageWrites()),
     };
   }
   if (hasUnreadableData && !isReadNoticeDismissed) {
     return {
       testID: 'storage-read-failure',
-      tone: 'warning',
       message: t('account.storage.unreadable'),
-      action: {
-        label: t('common.close'),
-        onPress: () => setIsReadNoticeDismissed(true),
-      },
+      actionLabel: t('common.close'),
+      onPress: () => setIsReadNoticeDismissed(true),
     };
   }
   return null;
@@ -49,26 +41,17 @@ function useStorageBanner(): BannerProps | null {
 
 /** Reports a storage failure above `children`, so that it covers no control. */
 export function StorageNotice({children}: PropsWithChildren): ReactElement {
-  const banner = useStorageBanner();
+  const notice = useStorageNotice();
   const insets = useSafeAreaInsets();
-  const contentTopInset = banner ? 0 : insets.top;
+  const contentTopInset = notice ? 0 : insets.top;
   const contentInsets = useMemo(
     () => ({...insets, top: contentTopInset}),
     [insets, contentTopInset],
   );
-  const bannerSpacing = {
-    paddingTop: Math.max(insets.top, spacing.xs),
-    paddingHorizontal: Math.max(insets.left, insets.right, spacing.lg),
-    marginBottom: -spacing.sm,
-  };
 
   return (
     <>
-      {banner && (
-        <View style={bannerSpacing}>
-          <Banner {...banner} />
-        </View>
-      )}
+      {notice && <NoticeBar {...notice} />}
       <SafeAreaInsetsContext value={contentInsets}>
         {children}
       </SafeAreaInsetsContext>

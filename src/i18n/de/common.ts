@@ -7,7 +7,6 @@ export const common: typeof english = {
   delete: 'Löschen',
   discard: 'Verwerfen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   more: 'Weitere Optionen',
   none: 'Keine',
   retry: 'Erneut versuchen',

@@ -5,7 +5,6 @@ export const common = {
   delete: 'Delete',
   discard: 'Discard',
   done: 'Done',
-  edit: 'Edit',
   more: 'More options',
   none: 'None',
   retry: 'Retry',
