@@ -17,6 +17,7 @@ type Columns struct {
 
 // DistanceKm returns the SQL equivalent of [Point.DistanceKm] from center to the columns.
 func (c Columns) DistanceKm(center Point) clause.Expr {
+	center = center.FlushToZero()
 	haversine := fmt.Sprintf(
 		"sin(radians(%[1]s - ?) / 2) ^ 2 + ? * cos(radians(%[1]s)) * sin(radians(%[2]s - ?) / 2) ^ 2",
 		c.Lat, c.Lng,

@@ -9,19 +9,16 @@ import (
 	"gorm.io/gorm"
 
 	"framecall/server/internal/account"
+	"framecall/server/internal/database"
 	"framecall/server/internal/invite"
 	"framecall/server/internal/message"
-	"framecall/server/internal/push"
 	"framecall/server/internal/venue"
 )
 
-// RemoveContent deletes a message, an invite or a venue, with its reports and pending pushes.
+// RemoveContent deletes a message, an invite or a venue, with its reports.
 func (s *Service) RemoveContent(ctx context.Context, subjectType SubjectType, id uuid.UUID) error {
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := deleteSubject(tx, subjectType, id); err != nil {
-			return err
-		}
-		return push.CancelDeliveries(tx, id)
+		return deleteSubject(tx, subjectType, id)
 	})
 }
 
@@ -47,7 +44,7 @@ func (s *Service) ReinstateUser(ctx context.Context, userID uuid.UUID) error {
 }
 
 func setSuspendedAt(db *gorm.DB, userID uuid.UUID, suspendedAt *time.Time) error {
-	return requireAffectedRow(db.Model(&account.User{}).Where("id = ?", userID).Update("suspended_at", suspendedAt), "user", userID)
+	return database.RequireAffectedRow(db.Model(&account.User{}).Where("id = ?", userID).Update("suspended_at", suspendedAt), "user", userID)
 }
 
 func deleteSubject(tx *gorm.DB, subjectType SubjectType, id uuid.UUID) error {
@@ -55,7 +52,7 @@ func deleteSubject(tx *gorm.DB, subjectType SubjectType, id uuid.UUID) error {
 	case SubjectMessage:
 		return message.Delete(tx, id)
 	case SubjectInvite:
-		return requireAffectedRow(tx.Delete(&invite.Invite{}, "id = ?", id), "invite", id)
+		return database.RequireAffectedRow(tx.Delete(&invite.Invite{}, "id = ?", id), "invite", id)
 	case SubjectVenue:
 		return deleteVenue(tx, id)
 	default:
@@ -69,5 +66,5 @@ func deleteVenue(tx *gorm.DB, id uuid.UUID) error {
 	if err := tx.Delete(&invite.Invite{}, "venue_id = ? AND to_id IS NULL", id).Error; err != nil {
 		return fmt.Errorf("delete the venue's invites: %w", err)
 	}
-	return requireAffectedRow(tx.Delete(&venue.Venue{}, "id = ?", id), "venue", id)
+	return venue.Delete(tx, id)
 }

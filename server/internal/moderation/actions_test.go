@@ -71,6 +71,20 @@ func TestRemovingAVenueKeepsOnlyItsDirectInvites(t *testing.T) {
 	assert.Equal(t, []openapi.Invite{direct}, alex.GetInbox().SentInvites)
 }
 
+func TestRemovingAHomeVenueReachesItsPlayersDevices(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	alex, venueID := server.CreateUser("Alex"), server.InsertVenue(apitest.Sheffield)
+	alex.UpdateProfile(apitest.Object{"homeVenueId": venueID})
+	cursor := alex.PullChanges("").Cursor
+
+	removeContent(t, server, moderation.SubjectVenue, venueID)
+
+	profile := alex.PullChanges(cursor).User
+	require.NotNil(t, profile)
+	assert.Nil(t, profile.HomeVenueID)
+}
+
 func TestSuspensionClosesTheUsersSockets(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -1,5 +1,3 @@
-// Package moderation stores users' reports, and holds what an operator does
-// about them: removing content and suspending users.
 package moderation
 
 import (
@@ -13,10 +11,9 @@ import (
 	"gorm.io/gorm/clause"
 
 	"framecall/server/internal/apperror"
-	"framecall/server/internal/clock"
+	"framecall/server/internal/database"
 	"framecall/server/internal/invite"
 	"framecall/server/internal/ratelimit"
-	"framecall/server/internal/realtime"
 )
 
 var reportLimit = ratelimit.Rule{Name: "reports", Code: "report_limit_reached", Limit: 20, Window: 24 * time.Hour}
@@ -48,20 +45,8 @@ type Report struct {
 	CreatedAt  time.Time
 	// AuthorID is nil for a venue that was imported, or whose author is deleted.
 	AuthorID *uuid.UUID
-	// Content is the player's or venue's name, or the message's or invite's text.
+	// Content is the player's name, the message's or invite's text, or the venue's name, address and phone.
 	Content string
-}
-
-// Service handles reports and operator actions.
-type Service struct {
-	db    *gorm.DB
-	clock clock.Clock
-	hub   *realtime.Hub
-}
-
-// NewService returns a Service.
-func NewService(db *gorm.DB, clk clock.Clock, hub *realtime.Hub) *Service {
-	return &Service{db: db, clock: clk, hub: hub}
 }
 
 // CreateReport stores a report, or updates the reporter's earlier one on the
@@ -101,7 +86,8 @@ func (s *Service) ListReports(ctx context.Context) ([]Report, error) {
 	err := s.db.WithContext(ctx).
 		Select(`reports.*,
 			coalesce(users.id, messages.from_id, invites.from_id, venues.added_by) AS author_id,
-			coalesce(users.display_name, messages.body, invites.message, venues.name) AS content`).
+			coalesce(users.display_name, messages.body, invites.message,
+				concat_ws(', ', venues.name, nullif(venues.address, ''), venues.phone)) AS content`).
 		Joins("LEFT JOIN users ON users.id = reports.player_id").
 		Joins("LEFT JOIN messages ON messages.id = reports.message_id").
 		Joins("LEFT JOIN invites ON invites.id = reports.invite_id").
@@ -115,7 +101,7 @@ func (s *Service) ListReports(ctx context.Context) ([]Report, error) {
 
 // DismissReport deletes a report and leaves its subject as it is.
 func (s *Service) DismissReport(ctx context.Context, reportID uuid.UUID) error {
-	return requireAffectedRow(s.db.WithContext(ctx).Delete(&Report{}, "id = ?", reportID), "report", reportID)
+	return database.RequireAffectedRow(s.db.WithContext(ctx).Delete(&Report{}, "id = ?", reportID), "report", reportID)
 }
 
 // requireReadable keeps a user from showing other players' private text to the operator.
@@ -134,16 +120,5 @@ func requireReadable(tx *gorm.DB, reporterID uuid.UUID, input ReportInput) error
 		return apperror.NewInvalidField("subjectType", "subjectType must be player, message, invite or venue")
 	}
 	var ids []uuid.UUID
-	return requireAffectedRow(readable.Where("id = ?", input.SubjectID).Pluck("id", &ids), string(input.SubjectType), input.SubjectID)
-}
-
-// requireAffectedRow returns the error of a statement, or a not-found error if it matched no row.
-func requireAffectedRow(result *gorm.DB, entityName string, id uuid.UUID) error {
-	if result.Error != nil {
-		return fmt.Errorf("access %s %s: %w", entityName, id, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.New(apperror.NotFound, "not_found", fmt.Sprintf("%s %s not found", entityName, id))
-	}
-	return nil
+	return database.RequireAffectedRow(readable.Where("id = ?", input.SubjectID).Pluck("id", &ids), string(input.SubjectType), input.SubjectID)
 }

@@ -64,6 +64,18 @@ func TestReportsShowTheAuthorAndContentOfEachSubjectType(t *testing.T) {
 	}
 }
 
+func TestReportOnAVenueShowsItsAddressAndPhone(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	alex := server.CreateUser("Alex")
+	input := apitest.Object{"name": "Ace", "address": "Cheap cues", "phone": "Call 555", "country": "UK", "lat": 53.38, "lng": -1.47}
+	created := apitest.Decode[openapi.Venue](alex.Post("/venues", input).RequireStatus(http.StatusCreated))
+
+	alex.SendReport("venue", created.ID).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, "Ace, Cheap cues, Call 555", listReports(t, server)[0].Content)
+}
+
 func TestThirdUserCannotReportPrivateContent(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)

@@ -24,6 +24,11 @@ func NewRequest(offset, limit *int) Request {
 	return request
 }
 
+// LimitQuery restricts query to the page and one extra row, which shows whether another page follows.
+func (r Request) LimitQuery(query *gorm.DB) *gorm.DB {
+	return query.Offset(r.Offset).Limit(r.Limit + 1)
+}
+
 // Page is the result of a Request.
 type Page[Item any] struct {
 	Items []Item
@@ -31,14 +36,19 @@ type Page[Item any] struct {
 	NextOffset *int
 }
 
-// FindPage runs query with one extra row, which shows whether another page follows.
+// NewPage returns the page of items, which are the rows of a [Request.LimitQuery].
+func NewPage[Item any](items []Item, request Request) Page[Item] {
+	if len(items) <= request.Limit {
+		return Page[Item]{Items: items}
+	}
+	return Page[Item]{Items: items[:request.Limit], NextOffset: new(request.Offset + request.Limit)}
+}
+
+// FindPage returns the requested page of an ordered query.
 func FindPage[Item any](query *gorm.DB, request Request) (Page[Item], error) {
 	var items []Item
-	if err := query.Offset(request.Offset).Limit(request.Limit + 1).Find(&items).Error; err != nil {
+	if err := request.LimitQuery(query).Find(&items).Error; err != nil {
 		return Page[Item]{}, err
 	}
-	if len(items) <= request.Limit {
-		return Page[Item]{Items: items}, nil
-	}
-	return Page[Item]{Items: items[:request.Limit], NextOffset: new(request.Offset + request.Limit)}, nil
+	return NewPage(items, request), nil
 }

@@ -38,6 +38,7 @@ type Details struct {
 func (d Details) Normalize() (Details, error) {
 	d.Name = NormalizeText(d.Name)
 	d.Address = NormalizeText(d.Address)
+	d.Point = d.FlushToZero()
 	if d.Phone != nil {
 		d.Phone = new(NormalizeText(*d.Phone))
 	}

@@ -1,11 +1,10 @@
 package venue
 
 import (
-	"fmt"
-
 	"gorm.io/gorm"
 
 	"framecall/server/internal/geo"
+	"framecall/server/internal/pagination"
 )
 
 // DuplicateRadiusKm is the distance within which a similar name makes a venue a duplicate.
@@ -16,14 +15,14 @@ const maxNeighborCount = 1000
 
 // rejectDuplicate returns a *DuplicateError for the nearest other venue that candidate duplicates.
 func rejectDuplicate(tx *gorm.DB, candidate Venue) error {
-	var neighbors []Nearby
 	area := geo.Circle{Center: candidate.Point, RadiusKm: DuplicateRadiusKm}
-	if err := selectNearest(tx, area, maxNeighborCount).Where("id <> ?", candidate.ID).Find(&neighbors).Error; err != nil {
-		return fmt.Errorf("find neighboring venues: %w", err)
+	neighbors, err := findNearest(tx, area, pagination.Request{Limit: maxNeighborCount})
+	if err != nil {
+		return err
 	}
 
-	for _, neighbor := range neighbors {
-		if AreNamesSimilar(neighbor.Name, candidate.Name) {
+	for _, neighbor := range neighbors.Items {
+		if neighbor.ID != candidate.ID && AreNamesSimilar(neighbor.Name, candidate.Name) {
 			return &DuplicateError{Existing: neighbor}
 		}
 	}

@@ -6,6 +6,8 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+
+	"framecall/server/internal/account"
 )
 
 // Completion holds the optional details that any user can fill in.
@@ -25,10 +27,15 @@ func (s *Service) Update(ctx context.Context, userID, venueID uuid.UUID, input I
 			return err
 		}
 
-		isRenamedOrMoved := details.Name != venue.Name || details.Point != venue.Point
+		isRenamed, isMoved := details.Name != venue.Name, details.Point != venue.Point
 		venue.Details = details
-		if isRenamedOrMoved && !input.AllowDuplicate {
-			return rejectDuplicate(tx, *venue)
+		if (isRenamed || isMoved) && !input.AllowDuplicate {
+			if err := rejectDuplicate(tx, *venue); err != nil {
+				return err
+			}
+		}
+		if isRenamed {
+			return account.RecordHomeVenueChange(tx, venueID)
 		}
 		return nil
 	})

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"framecall/server/internal/api/openapi"
 	"framecall/server/internal/apitest"
@@ -27,6 +28,21 @@ func TestUpdateByAuthorReplacesAllDetails(t *testing.T) {
 	expected := created
 	expected.Name, expected.Lat, expected.Tables, expected.Phone = "Regal", input.Lat, nil, nil
 	assert.Equal(t, expected, getVenue(alex, created.ID))
+}
+
+func TestRenameReachesDevicesOfPlayersWithThatHomeVenue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	alex, sam := server.CreateUser("Alex"), server.CreateUser("Sam")
+	created := createCompleteVenue(alex)
+	sam.UpdateProfile(apitest.Object{"homeVenueId": created.ID})
+	cursor := sam.PullChanges("").Cursor
+
+	alex.Put(buildVenuePath(created.ID), newVenueInput("Regal", 0)).RequireStatus(http.StatusOK)
+
+	profile := sam.PullChanges(cursor).User
+	require.NotNil(t, profile)
+	assert.Equal(t, new("Regal"), profile.HomeVenueName)
 }
 
 func TestUpdateByAnotherUserIsForbidden(t *testing.T) {

@@ -58,12 +58,17 @@ func excludeWords(words, excluded []string) []string {
 
 func areWordListsSimilar(first, second []string) bool {
 	differOnlyInSpacing := strings.Join(first, "") == strings.Join(second, "")
-	return differOnlyInSpacing || containsAllWords(first, second) || containsAllWords(second, first)
+	return differOnlyInSpacing || containsName(first, second) || containsName(second, first)
 }
 
-func containsAllWords(words, requiredWords []string) bool {
-	for _, required := range requiredWords {
-		if !slices.ContainsFunc(words, func(word string) bool { return areWordsSimilar(word, required) }) {
+// containsName reports whether words has each of nameWords. A name of one
+// generic word, such as "The Lounge", is part of too many others to count.
+func containsName(words, nameWords []string) bool {
+	if len(nameWords) == 1 && slices.Contains(genericWords, nameWords[0]) {
+		return false
+	}
+	for _, nameWord := range nameWords {
+		if !slices.ContainsFunc(words, func(word string) bool { return areWordsSimilar(word, nameWord) }) {
 			return false
 		}
 	}

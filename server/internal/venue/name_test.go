@@ -22,6 +22,7 @@ func TestAreNamesSimilarMatchesVariants(t *testing.T) {
 		"sharp s":                 {"Weiß", "WEISS"},
 		"typing error":            {"Riverside", "Riversde"},
 		"only generic words":      {"Snooker Club", "Ace Snooker Club"},
+		"equal generic word":      {"The Lounge", "Lounge"},
 		"equal names of no words": {"🎱", "🎱"},
 	}
 	for name, names := range testCases {
@@ -39,6 +40,7 @@ func TestAreNamesSimilarDistinguishesVenues(t *testing.T) {
 		"shared suffix":           {"Northfield Institute", "Southfield Institute"},
 		"numbers":                 {"Club 10001", "Club 10002"},
 		"different generic words": {"Snooker Club", "Sports Bar"},
+		"one generic word":        {"The Lounge", "Playground Bar and Lounge"},
 		"name of no words":        {"🎱", "Ace Snooker Club"},
 	}
 	for name, names := range testCases {

@@ -2,7 +2,9 @@ package venue_test
 
 import (
 	"fmt"
+	"net/http"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -41,6 +43,19 @@ func TestSearchReportsDistance(t *testing.T) {
 	assert.InDelta(t, 2.5, *venues[0].DistanceKm, 0.001)
 }
 
+func TestSearchReturnsEveryFieldOfVenue(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	alex := server.CreateUser("Alex")
+	venueID := createCompleteVenue(alex).ID
+	server.Clock.Advance(time.Hour)
+	confirmVenue(alex, venueID).RequireStatus(http.StatusOK)
+	expected := getVenue(alex, venueID)
+	expected.DistanceKm = new(0.0)
+
+	assert.Equal(t, []openapi.Venue{expected}, searchVenues(alex, "radius=5").Venues)
+}
+
 func TestSearchWithoutMatchesReturnsEmptyPage(t *testing.T) {
 	t.Parallel()
 	alex := apitest.NewServer(t).CreateUser("Alex")
@@ -62,4 +77,22 @@ func TestSearchPagesListEachEquidistantVenueOnce(t *testing.T) {
 
 	assert.ElementsMatch(t, expected, append(listNames(firstPage), listNames(lastPage)...))
 	assert.Nil(t, lastPage.NextOffset)
+}
+
+func TestSearchAcceptsLongitudeNearZeroWithoutUnderflow(t *testing.T) {
+	t.Parallel()
+	testCases := map[string]struct{ venueLng, searchLng float64 }{
+		"of the venue":  {1e-200, 0},
+		"of the search": {0, 1e-200},
+	}
+	for name, testCase := range testCases {
+		t.Run(name, func(t *testing.T) {
+			alex := apitest.NewServer(t).CreateUser("Alex")
+			createVenue(alex, openapi.VenueInput{Name: "Meridian", Country: "UK", Lat: 51.48, Lng: testCase.venueLng})
+
+			page := apitest.GetBody[openapi.VenuePage](alex, fmt.Sprintf("/venues?lat=51.48&lng=%v&radius=5", testCase.searchLng))
+
+			assert.Equal(t, []string{"Meridian"}, listNames(page))
+		})
+	}
 }
