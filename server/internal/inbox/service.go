@@ -5,6 +5,7 @@ import (
 	"context"
 	"database/sql"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -42,22 +43,35 @@ func NewService(db *gorm.DB, clk clock.Clock) *Service {
 
 // ListEvents returns the events that still need the user's attention, newest first.
 func (s *Service) ListEvents(ctx context.Context, userID uuid.UUID) ([]realtime.Event, error) {
-	db := s.db.WithContext(ctx)
-	pending := db.Raw(pendingEventsSQL,
-		sql.Named("user", userID),
-		sql.Named("now", s.clock.Now()),
-		sql.Named("message", realtime.EventMessage),
-		sql.Named("invite", realtime.EventInvite),
-		sql.Named("inviteAccepted", realtime.EventInviteAccepted),
-		sql.Named("sharedResult", realtime.EventSharedResult),
-	)
-
 	var events []realtime.Event
-	err := db.Table("(?) AS events", pending).Select("events.type, events.id, events.from_id").
-		Joins("JOIN users ON users.id = events.from_id").Where(player.IsVisibleTo(userID, "users")).
+	err := selectPendingEvents(s.db.WithContext(ctx), userID, s.clock.Now()).Select("events.type, events.id, events.from_id").
 		Order("events.occurred_at DESC").Limit(eventListLimit).Scan(&events).Error
 	if err != nil {
 		return nil, fmt.Errorf("list inbox events: %w", err)
 	}
 	return events, nil
+}
+
+// IsEventPending reports whether event still needs the user's attention. It does
+// not once it is read, answered, ended or removed, or its sender is hidden.
+func IsEventPending(db *gorm.DB, userID uuid.UUID, event realtime.Event, now time.Time) (bool, error) {
+	var eventCount int64
+	err := selectPendingEvents(db, userID, now).Where("events.id = ? AND events.type = ?", event.ID, event.Type).Count(&eventCount).Error
+	if err != nil {
+		return false, fmt.Errorf("find inbox event %s: %w", event.ID, err)
+	}
+	return eventCount > 0, nil
+}
+
+func selectPendingEvents(db *gorm.DB, userID uuid.UUID, now time.Time) *gorm.DB {
+	events := db.Raw(pendingEventsSQL,
+		sql.Named("user", userID),
+		sql.Named("now", now),
+		sql.Named("message", realtime.EventMessage),
+		sql.Named("invite", realtime.EventInvite),
+		sql.Named("inviteAccepted", realtime.EventInviteAccepted),
+		sql.Named("sharedResult", realtime.EventSharedResult),
+	)
+	return db.Table("(?) AS events", events).
+		Joins("JOIN users ON users.id = events.from_id").Where(player.IsVisibleTo(userID, "users"))
 }

@@ -10,7 +10,6 @@ import (
 	"framecall/server/internal/database"
 	"framecall/server/internal/notification"
 	"framecall/server/internal/player"
-	"framecall/server/internal/push"
 	"framecall/server/internal/realtime"
 )
 
@@ -76,7 +75,7 @@ func (s *Service) changeStatus(
 		if invite, err = s.getReadable(tx, userID, inviteID); err != nil {
 			return err
 		}
-		return notifyOtherPlayer(tx, batch, userID, invite)
+		return notifyOtherPlayer(batch, userID, invite)
 	})
 	return invite, err
 }
@@ -109,13 +108,9 @@ func (s *Service) storeStatus(tx *gorm.DB, userID uuid.UUID, invite Invite, stat
 	return nil
 }
 
-// notifyOtherPlayer also cancels the pushes about the invite's previous status.
-func notifyOtherPlayer(tx *gorm.DB, batch *notification.Batch, userID uuid.UUID, invite Invite) error {
+func notifyOtherPlayer(batch *notification.Batch, userID uuid.UUID, invite Invite) error {
 	if invite.ToID == nil {
 		return nil
-	}
-	if err := push.CancelDeliveries(tx, invite.ID); err != nil {
-		return err
 	}
 
 	otherID := invite.FromID

@@ -130,6 +130,37 @@ func TestCancellingAnInviteCancelsItsPush(t *testing.T) {
 	assert.Empty(t, f.drainOutbox(t))
 }
 
+func TestReadMessageIsNotPushed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, pushtest.NewGateway(t))
+	f.alex.SendMessage(f.jo, "Hello")
+
+	f.jo.MarkThreadRead(f.alex)
+
+	assert.Empty(t, f.drainOutbox(t))
+}
+
+func TestEndedInviteIsNotPushed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, pushtest.NewGateway(t))
+	invite := f.alex.CreateInvite(f.server.NewDirectInviteInput(f.jo))
+
+	f.server.Clock.Set(invite.End)
+
+	assert.Empty(t, f.drainOutbox(t))
+}
+
+func TestSharedResultIsPushed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, pushtest.NewGateway(t))
+	f.jo.SendMessage(f.alex, "Fancy a frame?")
+
+	f.alex.UploadMatchAgainst(f.jo, f.server.Clock.Now())
+
+	event := realtime.Event{Type: realtime.EventSharedResult, ID: f.jo.GetInbox().SharedResults[0].ID, FromID: f.alex.ID}
+	assert.Equal(t, []push.Payload{{Token: joToken, Event: event}}, f.drainOutbox(t))
+}
+
 func TestBlockStopsAPendingPush(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, pushtest.NewGateway(t))

@@ -9,8 +9,8 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"framecall/server/internal/inbox"
 	"framecall/server/internal/job"
-	"framecall/server/internal/player"
 	"framecall/server/internal/realtime"
 )
 
@@ -31,10 +31,10 @@ func (s *Service) RegisterJobs(runner *job.Runner) {
 // sendDelivery posts one delivery. An error makes asynq retry it.
 func (s *Service) sendDelivery(ctx context.Context, id uuid.UUID) error {
 	db := s.db.WithContext(ctx)
-	var pending delivery
+	var due delivery
 	err := db.InnerJoins("Token").
 		Where("push_deliveries.created_at <= ?", s.clock.Now().Add(-AcknowledgementTimeout)).
-		Take(&pending, "push_deliveries.id = ?", id).Error
+		Take(&due, "push_deliveries.id = ?", id).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return nil
 	}
@@ -42,30 +42,25 @@ func (s *Service) sendDelivery(ctx context.Context, id uuid.UUID) error {
 		return fmt.Errorf("load push delivery: %w", err)
 	}
 
-	err = s.postUnlessHidden(ctx, pending)
+	err = s.postIfPending(ctx, due)
 	switch {
 	case errors.Is(err, errTokenUnregistered):
-		return db.Delete(&Token{}, "token = ?", pending.Token.Token).Error
+		return db.Delete(&Token{}, "token = ?", due.Token.Token).Error
 	case err != nil:
-		return errors.Join(err, s.postponeRequeue(ctx, pending))
+		return errors.Join(err, s.postponeRequeue(ctx, due))
 	default:
 		return db.Delete(&delivery{}, "id = ?", id).Error
 	}
 }
 
-// postUnlessHidden skips the event of a sender who has since been blocked or suspended.
-func (s *Service) postUnlessHidden(ctx context.Context, pending delivery) error {
-	_, err := player.GetReference(s.db.WithContext(ctx), pending.Token.UserID, pending.FromID)
-	if errors.Is(err, player.ErrNotFound) {
-		return nil
-	}
-	if err != nil {
+// postIfPending skips an event that has since been read, answered or hidden.
+func (s *Service) postIfPending(ctx context.Context, due delivery) error {
+	event := realtime.Event{Type: due.EventType, ID: due.EventID, FromID: due.FromID}
+	isPending, err := inbox.IsEventPending(s.db.WithContext(ctx), due.Token.UserID, event, s.clock.Now())
+	if err != nil || !isPending {
 		return err
 	}
-	return s.gateway.postPayload(ctx, Payload{
-		Token: pending.Token.Token,
-		Event: realtime.Event{Type: pending.EventType, ID: pending.EventID, FromID: pending.FromID},
-	})
+	return s.gateway.postPayload(ctx, Payload{Token: due.Token.Token, Event: event})
 }
 
 // postponeRequeue waits as long as the delivery is old, which doubles the delay each round.

@@ -63,12 +63,7 @@ func (s *Service) EnqueueDeliveries(ctx context.Context, deliveryIDs []uuid.UUID
 func (s *Service) Acknowledge(ctx context.Context, userID, eventID uuid.UUID) error {
 	db := s.db.WithContext(ctx)
 	sessionIDs := db.Model(&Token{}).Select("session_id").Where("user_id = ?", userID)
-	return CancelDeliveries(db.Where("session_id IN (?)", sessionIDs), eventID)
-}
-
-// CancelDeliveries deletes the pending deliveries of the event eventID.
-func CancelDeliveries(tx *gorm.DB, eventID uuid.UUID) error {
-	if err := tx.Delete(&delivery{}, "event_id = ?", eventID).Error; err != nil {
+	if err := db.Delete(&delivery{}, "event_id = ? AND session_id IN (?)", eventID, sessionIDs).Error; err != nil {
 		return fmt.Errorf("cancel push deliveries: %w", err)
 	}
 	return nil

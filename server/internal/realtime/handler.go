@@ -109,12 +109,18 @@ func (h *Handler) readAcknowledgements(ctx context.Context, socket *websocket.Co
 		if err := socket.ReadJSON(&received); err != nil {
 			return
 		}
-		if received.Type != "ack" {
-			continue
+		if received.Type == "ack" {
+			h.recordAcknowledgement(ctx, userID, received.ID)
 		}
-		if err := h.acknowledge(ctx, userID, received.ID); err != nil {
-			h.logger.WarnContext(ctx, "recording an acknowledgement failed", "error", err)
-		}
+	}
+}
+
+// recordAcknowledgement only logs a failure, whose effect is one redundant push.
+func (h *Handler) recordAcknowledgement(ctx context.Context, userID, eventID uuid.UUID) {
+	ctx, cancel := context.WithTimeout(ctx, queryTimeout)
+	defer cancel()
+	if err := h.acknowledge(ctx, userID, eventID); err != nil {
+		h.logger.WarnContext(ctx, "recording an acknowledgement failed", "error", err)
 	}
 }
 
@@ -131,6 +137,8 @@ func (h *Handler) writeMessages(ctx context.Context, socket *websocket.Conn, con
 		select {
 		case code := <-conn.closeCodes:
 			return code
+		case <-h.hub.stopped:
+			return websocket.CloseGoingAway
 		case event := <-conn.events:
 			err = writeJSON(socket, event)
 		case <-conn.resyncRequests:

@@ -24,7 +24,7 @@ import (
 type replica struct {
 	*realtime.Hub
 	url                 string
-	stop                context.CancelFunc
+	stop                func()
 	acknowledgedIDs     chan uuid.UUID
 	authenticationError atomic.Pointer[error]
 }
@@ -32,10 +32,9 @@ type replica struct {
 func startReplica(t *testing.T, namespace string) *replica {
 	t.Helper()
 	logger := slog.New(slog.DiscardHandler)
-	ctx, stop := context.WithCancel(t.Context())
+	ctx, cancel := context.WithCancel(t.Context())
 	started := &replica{
 		Hub:             realtime.NewHub(databasetest.OpenRedis(t), namespace, logger),
-		stop:            stop,
 		acknowledgedIDs: make(chan uuid.UUID, 1),
 	}
 	server := httptest.NewServer(realtime.NewHandler(started.Hub, started.authenticateToken, started.acknowledgeEvent, logger))
@@ -44,7 +43,11 @@ func startReplica(t *testing.T, namespace string) *replica {
 
 	var running sync.WaitGroup
 	running.Go(func() { started.Run(ctx) })
-	t.Cleanup(running.Wait)
+	started.stop = func() {
+		cancel()
+		running.Wait()
+	}
+	t.Cleanup(started.stop)
 	return started
 }
 

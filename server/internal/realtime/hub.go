@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/gorilla/websocket"
 	"github.com/redis/go-redis/v9"
 )
 
@@ -29,7 +28,9 @@ type Hub struct {
 	channel     string
 	replicaID   uuid.UUID
 	connections *registry
-	logger      *slog.Logger
+	// stopped is closed when Run returns.
+	stopped chan struct{}
+	logger  *slog.Logger
 }
 
 // NewHub returns a hub that exchanges events with the hubs of the same namespace.
@@ -39,6 +40,7 @@ func NewHub(client redis.UniversalClient, namespace string, logger *slog.Logger)
 		channel:     FormatChannelName(namespace),
 		replicaID:   uuid.New(),
 		connections: newRegistry(),
+		stopped:     make(chan struct{}),
 		logger:      logger,
 	}
 }
@@ -66,7 +68,7 @@ func (h *Hub) CloseUser(ctx context.Context, userID uuid.UUID) {
 // Run applies the other replicas' commands until ctx ends, and then closes
 // this replica's sockets. The subscription recovers from a Redis outage.
 func (h *Hub) Run(ctx context.Context) {
-	defer h.closeConnections()
+	defer close(h.stopped)
 
 	subscription := h.redis.Subscribe(ctx, h.channel)
 	context.AfterFunc(ctx, func() { _ = subscription.Close() })
@@ -130,11 +132,5 @@ func (h *Hub) applyCommand(cmd command) {
 func (h *Hub) resynchronizeConnections() {
 	for _, conn := range h.connections.listAll() {
 		conn.requestResync()
-	}
-}
-
-func (h *Hub) closeConnections() {
-	for _, conn := range h.connections.listAll() {
-		conn.requestClose(websocket.CloseGoingAway)
 	}
 }

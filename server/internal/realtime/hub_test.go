@@ -74,3 +74,12 @@ func TestShutdownClosesSocketsWithGoingAway(t *testing.T) {
 
 	assert.Equal(t, websocket.CloseGoingAway, socket.ReadCloseCode())
 }
+
+func TestSocketThatAuthenticatesAfterShutdownIsClosed(t *testing.T) {
+	server := startSingleReplica(t)
+	server.stop()
+
+	socket := server.connectSession(t, uuid.New(), uuid.New())
+
+	assert.Equal(t, websocket.CloseGoingAway, socket.ReadCloseCode())
+}
