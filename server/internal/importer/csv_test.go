@@ -68,19 +68,32 @@ func TestParseCSVAcceptsSpreadsheetLayouts(t *testing.T) {
 	}
 }
 
-func TestParseCSVAcceptsSpreadsheetEncodings(t *testing.T) {
+func encodeGermanCSV(t *testing.T, textEncoding encoding.Encoding) string {
+	t.Helper()
+	content, err := textEncoding.NewEncoder().String("\"name\",lat,lng\nGrünes Tuch,51.05,13.73")
+	require.NoError(t, err)
+	return content
+}
+
+func TestParseCSVAcceptsUTF8(t *testing.T) {
+	encodings := map[string]encoding.Encoding{"without BOM": unicode.UTF8, "with BOM": unicode.UTF8BOM}
+	for name, textEncoding := range encodings {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, "Grünes Tuch", parseDetails(t, encodeGermanCSV(t, textEncoding)).Name)
+		})
+	}
+}
+
+func TestParseCSVRefusesOtherEncodingAndNamesTheFormatToSave(t *testing.T) {
 	encodings := map[string]encoding.Encoding{
-		"UTF-8":          unicode.UTF8,
-		"UTF-8 with BOM": unicode.UTF8BOM,
-		"UTF-16":         unicode.UTF16(unicode.LittleEndian, unicode.UseBOM),
-		"Windows-1252":   charmap.Windows1252,
+		"UTF-16":       unicode.UTF16(unicode.LittleEndian, unicode.UseBOM),
+		"Windows-1252": charmap.Windows1252,
 	}
 	for name, textEncoding := range encodings {
 		t.Run(name, func(t *testing.T) {
-			content, err := textEncoding.NewEncoder().String("name,lat,lng\nGrünes Tuch,51.05,13.73")
-			require.NoError(t, err)
+			_, err := importer.Parse([]byte(encodeGermanCSV(t, textEncoding)))
 
-			assert.Equal(t, "Grünes Tuch", parseDetails(t, content).Name)
+			assert.ErrorContains(t, err, `"CSV UTF-8"`)
 		})
 	}
 }

@@ -67,7 +67,7 @@ func (r importRun) importRecord(record Record) (Result, error) {
 
 	existing, isLinked := r.directory.venuesBySourceID[record.SourceID]
 	if isLinked && existing == nil {
-		return newResult(record, Skipped, "an operator removed this venue"), nil
+		return r.skipRemovedVenue(record)
 	}
 	if !isLinked {
 		existing = r.directory.findDuplicate(record.Details)
@@ -83,6 +83,14 @@ func (r importRun) importRecord(record Record) (Result, error) {
 		r.directory.linkSource(record.SourceID, existing)
 	}
 	return r.updateVenue(existing, record)
+}
+
+// skipRemovedVenue indexes the venue without saving it, so that a duplicate of
+// record later in the file does not restore it.
+func (r importRun) skipRemovedVenue(record Record) (Result, error) {
+	removed := &storedVenue{Venue: venue.Venue{ID: uuid.New(), Details: record.Details}}
+	r.locatorsByVenueID[removed.ID] = record.Locator
+	return newResult(record, Skipped, "an operator removed this venue"), r.directory.indexVenue(removed)
 }
 
 func (r importRun) addVenue(record Record) (Result, error) {

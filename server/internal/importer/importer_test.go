@@ -167,10 +167,22 @@ func TestImportDoesNotRestoreRemovedVenue(t *testing.T) {
 	t.Parallel()
 	db := databasetest.Open(t)
 	importContent(t, db, minimalCSV)
-	require.NoError(t, db.Exec("DELETE FROM venues").Error)
+	require.NoError(t, venue.Delete(db, getSingleVenue(t, db).ID))
 
 	report := importContent(t, db, minimalCSV)
 
 	assert.Equal(t, "an operator removed this venue", report[0].Reason)
+	assert.Zero(t, databasetest.CountRows(t, db, "venues"))
+}
+
+func TestDuplicateWithinFileDoesNotRestoreRemovedVenue(t *testing.T) {
+	t.Parallel()
+	const content = minimalCSV + "The Ace Club,,UK,53.3805,-1.47,,"
+	db := databasetest.Open(t)
+	importContent(t, db, content)
+	require.NoError(t, venue.Delete(db, getSingleVenue(t, db).ID))
+
+	importContent(t, db, content)
+
 	assert.Zero(t, databasetest.CountRows(t, db, "venues"))
 }

@@ -5,15 +5,13 @@ import (
 	"encoding/json"
 	"errors"
 	"fmt"
-	"unicode/utf8"
 
 	"golang.org/x/text/encoding"
-	"golang.org/x/text/encoding/charmap"
 	"golang.org/x/text/encoding/unicode"
 	"golang.org/x/text/transform"
 )
 
-// Parse reads a CSV, Overpass JSON or GeoJSON file, recognized by its content.
+// Parse reads a UTF-8 file of CSV, Overpass JSON or GeoJSON, recognized by its content.
 // An invalid entry becomes a Record with Err set; an error means that the file
 // as a whole is unreadable.
 func Parse(content []byte) ([]Record, error) {
@@ -39,15 +37,11 @@ func Parse(content []byte) ([]Record, error) {
 	return records, nil
 }
 
-// decodeText converts to UTF-8. Excel saves its plain CSV format as Windows-1252.
+// decodeText validates content as UTF-8, and drops the byte order mark that Excel writes.
 func decodeText(content []byte) ([]byte, error) {
-	decoder := unicode.UTF8.NewDecoder()
-	if !utf8.Valid(content) {
-		decoder = charmap.Windows1252.NewDecoder()
-	}
-	text, _, err := transform.Bytes(transform.Chain(unicode.BOMOverride(decoder), encoding.UTF8Validator), content)
+	text, _, err := transform.Bytes(transform.Chain(encoding.UTF8Validator, unicode.UTF8BOM.NewDecoder()), content)
 	if err != nil {
-		return nil, fmt.Errorf("decode text: %w", err)
+		return nil, fmt.Errorf(`%w: save the file as UTF-8, which a spreadsheet calls "CSV UTF-8"`, err)
 	}
 	return text, nil
 }
