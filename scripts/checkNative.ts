@@ -102,6 +102,7 @@ function checkReleaseBundle(platform: Platform, outputDirectory: string): void {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
+    `--assets-dest=${outputDirectory}`,
     `--sourcemap-output=${bundlePath}.map`,
   );
 

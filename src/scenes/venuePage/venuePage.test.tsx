@@ -13,7 +13,7 @@ const api = setUpFakeApi();
 
 async function renderPage(
   overrides: Partial<Venue> = {},
-  arrange?: (path: string) => void,
+  arrange?: (path: `/venues/${string}`) => void,
 ) {
   const venue = serveVenue(api, buildVenue(overrides));
   arrange?.(`/venues/${venue.id}`);
