@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {Agent} from 'node:http';
 import {
   decodeBreakRecords,
   decodeMatch,
@@ -69,6 +70,22 @@ describeContract(() => {
       cursor,
       hasMore: false,
     });
+  });
+
+  test('a pull with no changes takes under 1 KB, headers included', async ({
+    client,
+  }) => {
+    await client.put('/sync/breaks', buildBatch({id}));
+    const {cursor} = (await client.get('/sync/changes')).data;
+
+    // A new agent opens a connection whose byte counters start at zero.
+    const {request} = await client.get('/sync/changes', {
+      params: {cursor},
+      httpAgent: new Agent(),
+    });
+
+    const {bytesRead, bytesWritten} = request.socket;
+    expect(bytesRead + bytesWritten).toBeLessThan(1000);
   });
 
   test('an older edit gets the stored record', async ({client}) => {
