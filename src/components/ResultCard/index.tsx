@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Card} from 'components/Card';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -12,7 +12,7 @@ import {
 import {countCodePoints} from 'domain/text';
 import {spacing} from 'theme';
 
-/** A longer name does not fit beside the score, so both names move below it. */
+/** The longest name that fits beside one-digit scores. Others go below the score. */
 const MAX_INLINE_NAME_LENGTH = 7;
 
 export interface ResultCardProps {
@@ -33,8 +33,11 @@ export function ResultCard({
   leader,
   details,
 }: ResultCardProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
   const areNamesInline = PLAYERS.every(
-    player => countCodePoints(names[player]) <= MAX_INLINE_NAME_LENGTH,
+    player =>
+      scores[player] < 10 &&
+      countCodePoints(names[player]) * fontScale <= MAX_INLINE_NAME_LENGTH,
   );
   const getColor = (player: Player) =>
     leader === getOtherPlayer(player) ? 'textSecondary' : 'text';

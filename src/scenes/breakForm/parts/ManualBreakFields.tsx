@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {DateField} from 'components/DateField';
 import {FormTextField} from 'components/FormTextField';
+import {OpponentField} from 'components/OpponentField';
 import {toCalendarDate} from 'domain/record/calendar';
 import {MAXIMUM_BREAK} from 'domain/scoring';
 import {MAX_NAME_LENGTH} from 'domain/text';
@@ -17,6 +18,7 @@ export function ManualBreakFields({
 }: Pick<BreakFormViewModel, 'control' | 'getError'>): ReactElement {
   const {t} = useTranslation();
   const {field: dateField} = useController({control, name: 'date'});
+  const {field: opponentField} = useController({control, name: 'opponentName'});
   return (
     <>
       <FormTextField
@@ -39,15 +41,13 @@ export function ManualBreakFields({
         onChange={date => dateField.onChange(toCalendarDate(date))}
         error={getError('date')}
       />
-      <FormTextField
+      <OpponentField
+        ref={opponentField.ref}
         testID="break-opponent"
-        control={control}
-        name="opponentName"
+        name={opponentField.value}
+        onChange={({name}) => opponentField.onChange(name)}
         label={t('record.breakForm.opponent')}
         placeholder={t('record.breakForm.opponentPlaceholder')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
         error={getError('opponentName', {maxLength: MAX_NAME_LENGTH})}
       />
     </>
