@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {useLoadStatus, type LoadStatus, type QueryState} from './useLoadStatus';
 
 /** The `infiniteQueryOptions` of an operation that pages by `offset`. */
@@ -27,15 +28,22 @@ export interface Paging {
 export function usePaging(query: InfiniteQueryState): Paging {
   const status = useLoadStatus(query);
   const hasMore = status === 'ready' && query.hasNextPage;
+  const {fetchNextPage, isFetching} = query;
+  const [isMoreRequested, setIsMoreRequested] = useState(false);
+
+  // A list reports its end only once, and RTK Query ignores the call during a refetch.
+  useEffect(() => {
+    if (isMoreRequested && !isFetching) {
+      setIsMoreRequested(false);
+      fetchNextPage();
+    }
+  }, [fetchNextPage, isFetching, isMoreRequested]);
+
   return {
     status,
     hasMore,
     isLoadingMore: query.isFetchingNextPage,
-    loadMore() {
-      if (hasMore && !query.isFetching) {
-        query.fetchNextPage();
-      }
-    },
+    loadMore: () => setIsMoreRequested(hasMore && !query.isFetchingNextPage),
     reload: async () => status !== 'idle' && query.refetch(),
   };
 }

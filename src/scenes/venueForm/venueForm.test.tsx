@@ -1,4 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import type {User} from 'data/api';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderVenues, searchPostcode} from '../../../dev/testing/renderVenues';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
@@ -12,8 +13,8 @@ const api = setUpFakeApi();
 
 const TORONTO = {lat: 43.65, lng: -79.38};
 
-async function renderNamedForm() {
-  const app = await renderVenues(api);
+async function renderNamedForm(user?: Partial<User>) {
+  const app = await renderVenues(api, user);
   await pressControls('add-venue');
   await fillField('venue-name', ' The Cue Room ');
   return app;
@@ -43,6 +44,16 @@ test('a venue is saved with its name and pin', async () => {
   expect(api.state.venues).toMatchObject([
     {name: 'The Cue Room', country: 'UK', ...S1_CENTER},
   ]);
+});
+
+test('the first venue waits for the community rules', async () => {
+  await renderNamedForm({hasAcceptedRules: false});
+  await tapMap(S1_CENTER);
+
+  await pressControls('save-venue');
+
+  await screen.findByTestId('rules-sheet');
+  expect(api.state.venues).toEqual([]);
 });
 
 test('a venue without a pin is refused', async () => {
