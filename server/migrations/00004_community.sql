@@ -89,7 +89,7 @@ CREATE INDEX shared_results_to_index ON shared_results (to_id, created_at);
 
 -- Serve the player search and a player's best break.
 CREATE INDEX users_area_index ON users (area_lat, area_lng) WHERE open_to_play;
-CREATE INDEX breaks_points_index ON breaks (owner_id, points) WHERE NOT deleted;
+CREATE INDEX breaks_points_index ON breaks (owner_id, points DESC, date) WHERE NOT deleted;
 
 -- +goose Down
 DROP INDEX breaks_points_index;

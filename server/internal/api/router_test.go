@@ -53,10 +53,11 @@ func TestUnknownOperationHasTheErrorBody(t *testing.T) {
 func TestRefusalNamesItsCause(t *testing.T) {
 	alex := startServer(t).CreateUser("Alex")
 	responsesByExpectedMessage := map[string]*apitest.Response{
-		"request: malformed JSON: unexpected end of input": alex.Post("/auth/code", []byte(`{"email": `)),
-		`email: property "email" is missing`:               alex.Post("/auth/code", apitest.Object{}),
-		"email: must not contain the NUL character":        alex.Post("/auth/code", apitest.Object{"email": "a\x00@example.com"}),
-		"radius: number must be at most 50":                alex.Get("/venues?lat=53&lng=0&radius=51"),
+		"request: malformed JSON: unexpected end of input":                     alex.Post("/auth/code", []byte(`{"email": `)),
+		"request: malformed JSON: invalid character '}' after top-level value": alex.Put("/sync/breaks", []byte(`{"breaks": []}}`)),
+		`email: property "email" is missing`:                                   alex.Post("/auth/code", apitest.Object{}),
+		"email: must not contain the NUL character":                            alex.Post("/auth/code", apitest.Object{"email": "a\x00@example.com"}),
+		"radius: number must be at most 50":                                    alex.Get("/venues?lat=53&lng=0&radius=51"),
 	}
 
 	for expected, response := range responsesByExpectedMessage {

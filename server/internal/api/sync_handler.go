@@ -24,10 +24,9 @@ func (h *SyncHandler) PutMatches(ctx context.Context, request openapi.PutMatches
 	if err != nil {
 		return nil, err
 	}
-	bodies := make([]openapi.MatchUploadResult, len(results))
-	for index, result := range results {
-		bodies[index] = openapi.MatchUploadResult(result)
-	}
+	bodies := mapSlice(results, func(result uploadResult[*record.MatchRecord]) openapi.MatchUploadResult {
+		return openapi.MatchUploadResult(result)
+	})
 	return openapi.PutMatches200JSONResponse{Results: bodies}, nil
 }
 
@@ -37,10 +36,9 @@ func (h *SyncHandler) PutBreaks(ctx context.Context, request openapi.PutBreaksRe
 	if err != nil {
 		return nil, err
 	}
-	bodies := make([]openapi.BreakUploadResult, len(results))
-	for index, result := range results {
-		bodies[index] = openapi.BreakUploadResult(result)
-	}
+	bodies := mapSlice(results, func(result uploadResult[*record.BreakRecord]) openapi.BreakUploadResult {
+		return openapi.BreakUploadResult(result)
+	})
 	return openapi.PutBreaks200JSONResponse{Results: bodies}, nil
 }
 
@@ -56,8 +54,8 @@ func (h *SyncHandler) GetChanges(ctx context.Context, request openapi.GetChanges
 	}
 
 	response := openapi.GetChanges200JSONResponse{
-		Matches: dereferenceAll(changes.Matches),
-		Breaks:  dereferenceAll(changes.Breaks),
+		Matches: mapSlice(changes.Matches, getValueOrZero),
+		Breaks:  mapSlice(changes.Breaks, getValueOrZero),
 		Cursor:  strconv.FormatInt(changes.Cursor, 10),
 		HasMore: changes.HasMore,
 	}
@@ -77,10 +75,9 @@ func (h *SyncHandler) ListActiveMatches(ctx context.Context, _ openapi.ListActiv
 	if err != nil {
 		return nil, err
 	}
-	bodies := make([]openapi.ActiveMatchBackup, len(backups))
-	for index, backup := range backups {
-		bodies[index] = openapi.ActiveMatchBackup{DeviceID: backup.DeviceID, Match: backup.Match}
-	}
+	bodies := mapSlice(backups, func(backup record.Backup) openapi.ActiveMatchBackup {
+		return openapi.ActiveMatchBackup{DeviceID: backup.DeviceID, Match: backup.Match}
+	})
 	return openapi.ListActiveMatches200JSONResponse{Backups: bodies}, nil
 }
 
@@ -109,12 +106,4 @@ func parseCursor(text *string) (int64, error) {
 		return 0, apperror.NewInvalidField("cursor", "cursor must be the cursor of a previous page")
 	}
 	return cursor, nil
-}
-
-func dereferenceAll[Value any](pointers []*Value) []Value {
-	values := make([]Value, len(pointers))
-	for index, pointer := range pointers {
-		values[index] = *pointer
-	}
-	return values
 }

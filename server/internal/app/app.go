@@ -21,6 +21,7 @@ import (
 	"framecall/server/internal/ratelimit"
 	"framecall/server/internal/realtime"
 	"framecall/server/internal/record"
+	"framecall/server/internal/venue"
 )
 
 const rateLimitCleanupInterval = 10 * time.Minute
@@ -78,10 +79,6 @@ func (a *App) wireRouter() (http.Handler, error) {
 	if err != nil {
 		return nil, err
 	}
-	venueHandler, err := a.wireVenues()
-	if err != nil {
-		return nil, err
-	}
 	community := a.wireCommunity()
 	accounts := account.NewService(a.DB, a.Clock)
 	records := record.NewService(a.DB, a.Clock, community.matchHook)
@@ -91,7 +88,7 @@ func (a *App) wireRouter() (http.Handler, error) {
 			HealthHandler:    &api.HealthHandler{DB: a.DB},
 			AccountHandler:   &api.AccountHandler{Auth: a.auth, Accounts: accounts, Hub: a.hub},
 			SyncHandler:      &api.SyncHandler{Records: records, Accounts: accounts, Document: document},
-			VenueHandler:     venueHandler,
+			VenueHandler:     &api.VenueHandler{Venues: venue.NewService(a.DB, a.Clock), Clock: a.Clock},
 			CommunityHandler: community.handler,
 		},
 		Socket:         community.socket,

@@ -83,8 +83,11 @@ func (s *Service) storeNewCode(tx *gorm.DB, pending signInCode) (string, error) 
 		return "", fmt.Errorf("generate code: %w", err)
 	}
 	code := fmt.Sprintf("%06d", value)
-	update := signInCode{CodeHMAC: s.hashCode(pending.ID, code), ExpiresAt: s.clock.Now().Add(codeLifetime)}
-	return code, tx.Model(&pending).Updates(update).Error
+	return code, tx.Model(&pending).Updates(map[string]any{
+		"code_hmac":     s.hashCode(pending.ID, code),
+		"expires_at":    s.clock.Now().Add(codeLifetime),
+		"attempt_count": 0,
+	}).Error
 }
 
 func buildEmail(pending signInCode, code string) mail.Message {

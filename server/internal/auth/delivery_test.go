@@ -65,6 +65,17 @@ func TestCodeArrivesWithItsFullLifetimeOnceSMTPIsBack(t *testing.T) {
 	postCode(server.Client, code).RequireStatus(http.StatusOK)
 }
 
+func TestAttemptsBeforeDeliveryDoNotCountAgainstTheCode(t *testing.T) {
+	server := startServer(t)
+	server.Mail.SetRecipientStatus(mailtest.StatusTemporaryFailure)
+	postCodeRequest(server.Client, email).RequireStatus(http.StatusAccepted)
+	postWrongCodes(server.Client, 5)
+
+	server.Mail.SetRecipientStatus(mailtest.StatusAccepted)
+
+	postCode(server.Client, server.WaitForCode(email, 0)).RequireStatus(http.StatusOK)
+}
+
 func TestCodeArrivesOnceRedisIsBack(t *testing.T) {
 	redis := apitest.NewProxy(t)
 	server := startServer(t, redis.InterceptRedis)

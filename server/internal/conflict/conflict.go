@@ -25,11 +25,11 @@ type Version struct {
 // against every later edit.
 func (v Version) Next(submitted, now time.Time) (next Version, isNewer bool) {
 	submitted = clock.Normalize(submitted)
-	if !submitted.After(now.Add(maxClockSkew)) {
-		return Version{UpdatedAt: submitted, ClampedFrom: v.ClampedFrom}, submitted.After(v.UpdatedAt)
-	}
 	if v.ClampedFrom != nil && v.ClampedFrom.Equal(submitted) {
 		return v, false
+	}
+	if !submitted.After(now.Add(maxClockSkew)) {
+		return Version{UpdatedAt: submitted, ClampedFrom: v.ClampedFrom}, submitted.After(v.UpdatedAt)
 	}
 	if !now.After(v.UpdatedAt) {
 		now = v.UpdatedAt.Add(time.Millisecond)

@@ -2,6 +2,7 @@ package database
 
 import (
 	"context"
+	"database/sql"
 	"database/sql/driver"
 	"errors"
 	"io"
@@ -17,6 +18,13 @@ const foreignKeyViolationCode = "23503"
 // (deadlocks), insufficient resources and operator intervention (shutdown).
 var transientErrorClasses = []string{"08", "40", "53", "57"}
 
+// The errors of a closed connection and of an ended context. Commit returns
+// sql.ErrTxDone when the end of the context has already caused a rollback.
+var transientErrors = []error{
+	driver.ErrBadConn, io.EOF, io.ErrUnexpectedEOF,
+	context.Canceled, context.DeadlineExceeded, sql.ErrTxDone,
+}
+
 // IsTransient reports whether err comes from an outage, a timeout or a lost
 // race, so that the same request may succeed later.
 func IsTransient(err error) bool {
@@ -26,8 +34,7 @@ func IsTransient(err error) bool {
 	_, isConnectError := errors.AsType[*pgconn.ConnectError](err)
 	_, isNetworkError := errors.AsType[net.Error](err)
 	return isConnectError || isNetworkError || pgconn.SafeToRetry(err) ||
-		errors.Is(err, driver.ErrBadConn) || errors.Is(err, io.ErrUnexpectedEOF) ||
-		errors.Is(err, io.EOF) || errors.Is(err, context.Canceled)
+		slices.ContainsFunc(transientErrors, func(target error) bool { return errors.Is(err, target) })
 }
 
 // IsForeignKeyViolation reports whether err comes from a reference to a row that does not exist.

@@ -88,7 +88,8 @@ func (s *Service) GetDetail(ctx context.Context, viewerID, playerID uuid.UUID) (
 // ListContacts lists the players with whom the user has exchanged a message or an invite.
 func (s *Service) ListContacts(ctx context.Context, userID uuid.UUID) ([]Reference, error) {
 	var contacts []Reference
-	if err := selectContacts(s.db.WithContext(ctx), userID).Order(OrderByName).Find(&contacts).Error; err != nil {
+	query := selectContacts(s.db.WithContext(ctx), userID).Select("users.id, users.display_name")
+	if err := query.Order(OrderByName).Find(&contacts).Error; err != nil {
 		return nil, fmt.Errorf("list contacts: %w", err)
 	}
 	return contacts, nil

@@ -33,6 +33,8 @@ type batch[R Record] struct {
 	uploads []*upload[R]
 	// currentByID holds the metadata that is stored for each uploaded ID. write sets it.
 	currentByID map[uuid.UUID]*Metadata
+	// wasStoredByID marks the IDs that had a row before this batch. write sets it.
+	wasStoredByID map[uuid.UUID]bool
 }
 
 // beginBatch locks the owner, which serializes their writers.
@@ -95,8 +97,9 @@ func (b *batch[R]) loadMetadata() error {
 	if err := selectOwned(b.tx, b.ownerID, ids).Model([]R{}).Find(&rows).Error; err != nil {
 		return fmt.Errorf("load stored metadata: %w", err)
 	}
+	b.wasStoredByID = make(map[uuid.UUID]bool, len(rows))
 	for _, row := range rows {
-		b.currentByID[row.ID] = row
+		b.currentByID[row.ID], b.wasStoredByID[row.ID] = row, true
 	}
 	return nil
 }

@@ -17,10 +17,17 @@ type frameRow struct {
 
 func (frameRow) TableName() string { return "frames" }
 
-func replaceFrames(tx *gorm.DB, ownerID uuid.UUID, records []*MatchRecord) error {
+func deleteFrames(tx *gorm.DB, ownerID uuid.UUID, records []*MatchRecord) error {
+	if len(records) == 0 {
+		return nil
+	}
 	if err := selectFrames(tx, ownerID, records).Delete(&frameRow{}).Error; err != nil {
 		return fmt.Errorf("delete frames: %w", err)
 	}
+	return nil
+}
+
+func insertFrames(tx *gorm.DB, ownerID uuid.UUID, records []*MatchRecord) error {
 	var rows []frameRow
 	for _, record := range records {
 		if record.Deleted {

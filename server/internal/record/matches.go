@@ -80,7 +80,11 @@ func (s *Service) writeMatches(batch *batch[*MatchRecord]) ([]*MatchRecord, erro
 		return nil, err
 	}
 
-	if err := replaceFrames(batch.tx, batch.ownerID, written); err != nil {
+	replaced := slices.DeleteFunc(slices.Clone(written), func(r *MatchRecord) bool { return !batch.wasStoredByID[r.ID] })
+	if err := deleteFrames(batch.tx, batch.ownerID, replaced); err != nil {
+		return nil, err
+	}
+	if err := insertFrames(batch.tx, batch.ownerID, written); err != nil {
 		return nil, err
 	}
 	if err := deleteBackupsOfMatches(batch.tx, batch.ownerID, listMatchIDs(written)); err != nil {

@@ -2,6 +2,8 @@ package schema
 
 import (
 	"context"
+	"encoding/json"
+	"io"
 	"net/http"
 	"strconv"
 	"strings"
@@ -39,12 +41,35 @@ func ValidateRequest(request *http.Request, route *routers.Route, pathParameters
 		return DescribeError(err)
 	}
 
+	if route.Operation.RequestBody == nil {
+		return nil
+	}
+	if err := checkJSONSyntax(request); err != nil {
+		return DescribeError(err)
+	}
 	if body, ok := request.Body.(interface{ ValidatedValue() any }); ok {
 		if path, isFound := findNUL(body.ValidatedValue()); isFound {
 			return newNULError(path)
 		}
 	}
 	return nil
+}
+
+// checkJSONSyntax finds text after the body's first JSON value, which the decoders ignore.
+func checkJSONSyntax(request *http.Request) error {
+	// The validator sets GetBody unless the body is empty.
+	if request.GetBody == nil {
+		return nil
+	}
+	body, err := request.GetBody()
+	if err != nil {
+		return err
+	}
+	content, err := io.ReadAll(body)
+	if err != nil || json.Valid(content) {
+		return err
+	}
+	return json.Unmarshal(content, new(any))
 }
 
 // findNUL returns the path of a string in a JSON value that holds U+0000, which PostgreSQL rejects.
