@@ -42,3 +42,12 @@ test('a narrow landscape window has compact scores', () => {
     scoreVariant: 'scoreCompact',
   });
 });
+
+test('a side navigation bar narrows the panels and not the controls', () => {
+  const layout = getScoreboardLayout(
+    {width: 640, height: 360},
+    {...NO_INSETS, right: 48},
+  );
+
+  expect(layout).toMatchObject({panelWidth: 109, ballSize: 58});
+});

@@ -29,6 +29,8 @@ const PAD_HEIGHT_SHARE = 0.44;
 /** The smallest player panel that holds a three-digit score at full size. */
 const FULL_SCORE_PANEL = {width: 150, height: 186};
 const LANDSCAPE_PANEL_WIDTH_SHARE = 0.206;
+/** The width at which the header holds its buttons and the four follow-up chips. */
+const MIN_LANDSCAPE_CENTRE_WIDTH = 342;
 
 export interface ScoreboardLayout {
   variant: 'portrait' | 'compact' | 'landscape';
@@ -61,7 +63,10 @@ function sumRows(rowHeights: number[], rowGap: number): number {
 function arrangeLandscape(content: Size): Arrangement {
   const {header, figures, fouls} = ROW_HEIGHTS;
   const rowGap = DENSE_ROW_GAP;
-  const panelWidth = Math.round(content.width * LANDSCAPE_PANEL_WIDTH_SHARE);
+  const panelWidth = Math.min(
+    Math.round(content.width * LANDSCAPE_PANEL_WIDTH_SHARE),
+    (content.width - MIN_LANDSCAPE_CENTRE_WIDTH) / 2 - spacing.sm,
+  );
   return {
     variant: 'landscape',
     rowGap,
@@ -119,9 +124,10 @@ export function getScoreboardLayout(
 ): ScoreboardLayout {
   const paddingTop = Math.max(insets.top, spacing.md);
   const paddingBottom = Math.max(insets.bottom, spacing.md);
-  const paddingHorizontal = Math.max(insets.left, insets.right, spacing.lg);
+  const paddingLeft = Math.max(insets.left, spacing.lg);
+  const paddingRight = Math.max(insets.right, spacing.lg);
   const content = {
-    width: window.width - 2 * paddingHorizontal,
+    width: window.width - paddingLeft - paddingRight,
     height: window.height - paddingTop - paddingBottom,
   };
   const isCompact =
@@ -137,7 +143,7 @@ export function getScoreboardLayout(
 
   return {
     variant,
-    padding: {paddingTop, paddingBottom, paddingHorizontal},
+    padding: {paddingTop, paddingBottom, paddingLeft, paddingRight},
     rowGap,
     rowHeights,
     padHeight: pad.height,

@@ -10,18 +10,21 @@ import {PlayerPanel} from './PlayerPanel';
 import {ScoreboardHeader} from './ScoreboardHeader';
 import type {BoardProps} from './types';
 
+const MIN_BUTTON_WIDTH_WITH_ICON = 120;
+
 export function LandscapeBoard({viewModel, layout}: BoardProps): ReactElement {
   const gap = layout.rowGap;
   const sideColumn = {gap, width: layout.panelWidth};
+  const buttonProps = {
+    size: 'medium',
+    style: styles.landscapeAction,
+    ...(layout.panelWidth < MIN_BUTTON_WIDTH_WITH_ICON && {icon: undefined}),
+  } as const;
   return (
     <View style={styles.flexibleRow}>
       <View style={sideColumn}>
         <PlayerPanel player="owner" viewModel={viewModel} layout={layout} />
-        <UndoButton
-          viewModel={viewModel}
-          size="medium"
-          style={styles.landscapeAction}
-        />
+        <UndoButton viewModel={viewModel} {...buttonProps} />
       </View>
       <View style={[styles.flexible, {gap}]}>
         <ScoreboardHeader viewModel={viewModel}>
@@ -35,11 +38,7 @@ export function LandscapeBoard({viewModel, layout}: BoardProps): ReactElement {
       </View>
       <View style={sideColumn}>
         <PlayerPanel player="opponent" viewModel={viewModel} layout={layout} />
-        <EndTurnButton
-          viewModel={viewModel}
-          size="medium"
-          style={styles.landscapeAction}
-        />
+        <EndTurnButton viewModel={viewModel} {...buttonProps} />
       </View>
     </View>
   );

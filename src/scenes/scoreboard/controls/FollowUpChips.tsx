@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.raised,
   },
-  denseChip: {minWidth: sizes.touchTarget, paddingHorizontal: 1},
+  denseChip: {minWidth: 47, paddingHorizontal: 0},
   label: {lineHeight: 15, letterSpacing: 0},
 });

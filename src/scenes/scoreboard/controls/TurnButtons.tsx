@@ -4,7 +4,7 @@ import {useTranslation} from 'i18n';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 
 type TurnButtonProps = ViewModelProps &
-  Pick<ComponentProps<typeof Button>, 'size' | 'style'>;
+  Pick<ComponentProps<typeof Button>, 'icon' | 'size' | 'style'>;
 
 export function UndoButton({
   viewModel,
