@@ -15,9 +15,8 @@ export const community: typeof english = {
         'Melde dich an, triff Spieler in der Nähe und lade sie zu einem Spiel ein.',
     },
     empty: {
-      title: 'Niemand in der Nähe sucht ein Spiel',
-      message:
-        'Suche in einem größeren Umkreis oder hänge in einem Club eine offene Einladung aus.',
+      title: 'Keine Mitspieler in der Nähe',
+      message: 'Such weiter weg oder bei einem Club.',
       widenSearch: 'Im Umkreis von %{radius} suchen',
       findVenue: 'Club finden',
     },
@@ -139,7 +138,7 @@ export const community: typeof english = {
     signedOut: {
       title: 'Verabrede dein nächstes Spiel',
       message:
-        'Melde dich an und tausche Nachrichten, Einladungen und Ergebnisse mit anderen aus.',
+        'Melde dich an und tausche Nachrichten, Einladungen und Ergebnisse aus.',
     },
     empty: {
       title: 'Noch nichts da',

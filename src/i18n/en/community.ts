@@ -13,7 +13,7 @@ export const community = {
     },
     empty: {
       title: 'No open players nearby',
-      message: 'Look further afield, or post an open invite at a club.',
+      message: 'Look further afield, or try a club.',
       widenSearch: 'Search within %{radius}',
       findVenue: 'Find a club',
     },

@@ -9,9 +9,9 @@ import {Skeleton, SkeletonList} from 'components/Skeleton';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {radii} from 'theme';
-import {ContactButtons} from './ContactButtons';
 import {PlayerLinks} from './PlayerLinks';
-import {PlayerProfile} from './PlayerProfile';
+import {PlayerStatistics} from './PlayerStatistics';
+import {ProfileCard} from './ProfileCard';
 import {usePlayerPageViewModel} from './usePlayerPageViewModel';
 
 function ProfileSkeleton() {
@@ -52,6 +52,7 @@ export function PlayerPageScene({
       </Screen>
     );
   }
+  const recipient = {id: player.id, displayName: player.displayName};
   return (
     <Screen
       testID="player-page"
@@ -70,13 +71,28 @@ export function PlayerPageScene({
             onPress={() => navigation.navigate('Profile')}
           />
         ) : (
-          <ContactButtons player={player} />
+          <Button
+            testID="invite-to-game"
+            variant="primary"
+            icon="calendar-plus"
+            label={t('community.player.invite')}
+            onPress={() => navigation.navigate('InviteForm', {recipient})}
+          />
         )
       }
       refreshing={isRefreshing}
       onRefresh={refresh}>
       <LoadFailureBanner status={status} onRetry={refresh} />
-      <PlayerProfile player={player} />
+      <ProfileCard player={player} />
+      {!isOwnPage && (
+        <Button
+          testID="send-note"
+          icon="message-outline"
+          label={t('community.player.sendNote')}
+          onPress={() => navigation.navigate('Thread', {playerId: player.id})}
+        />
+      )}
+      <PlayerStatistics player={player} />
       <PlayerLinks player={player} />
     </Screen>
   );

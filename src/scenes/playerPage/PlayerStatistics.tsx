@@ -1,14 +1,10 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Avatar} from 'components/Avatar';
-import {Badge} from 'components/Badge';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
 import {StatRow} from 'components/StatRow';
 import {Text} from 'components/Text';
 import type {PlayerDetail} from 'data/api';
 import {useTranslation} from 'i18n';
-import {joinDetails} from 'i18n/format';
 import {styles} from './styles';
 
 function BestBreakCard({points}: {points: number | undefined}) {
@@ -39,33 +35,14 @@ function BestBreakCard({points}: {points: number | undefined}) {
   );
 }
 
-/** The name and statistics that every signed-in user can see. */
-export function PlayerProfile({player}: {player: PlayerDetail}): ReactElement {
+export function PlayerStatistics({
+  player,
+}: {
+  player: PlayerDetail;
+}): ReactElement {
   const {t} = useTranslation();
   return (
     <>
-      <Card testID="player-card" variant="cloth" style={styles.profileCard}>
-        <View style={styles.avatarRing}>
-          <Avatar name={player.displayName} size={72} />
-        </View>
-        <Text role="heading" variant="title" align="center" style={styles.name}>
-          {player.displayName}
-        </Text>
-        <Text color="textOnCloth" align="center">
-          {joinDetails([
-            t(`common.skills.${player.skill}`),
-            t(`common.countries.${player.country}`),
-          ])}
-        </Text>
-        {player.openToPlay && (
-          <Badge
-            tone="success"
-            icon="check"
-            label={t('community.player.openToPlay')}
-            style={styles.badge}
-          />
-        )}
-      </Card>
       <BestBreakCard points={player.bestBreak} />
       <StatRow
         stats={[
