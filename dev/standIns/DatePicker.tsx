@@ -6,7 +6,6 @@ import {colors, fonts, radii, sizes, spacing} from 'theme';
 const INPUTS = {
   date: {type: 'date', format: 'YYYY-MM-DD'},
   time: {type: 'time', format: 'HH:mm'},
-  datetime: {type: 'datetime-local', format: 'YYYY-MM-DDTHH:mm'},
 };
 
 const inputStyle: CSSProperties = {

@@ -4,7 +4,7 @@ import {readPosition} from 'services/location';
 import {sockets} from 'services/sockets';
 import type {Services} from 'services/types';
 import {version} from '../../package.json';
-import {appState, network} from './browserState';
+import {appState, locale, network} from './browserState';
 import {DatePicker} from './DatePicker';
 import {links} from './links';
 import {MapView} from './map';
@@ -31,10 +31,7 @@ export function createPreviewServices(apiUrl: string): Services {
     haptics: {trigger: doNothing},
     keepAwake: {activate: doNothing, deactivate: doNothing},
     links,
-    locale: {
-      getLanguageCodes: () => navigator.languages.map(tag => tag.slice(0, 2)),
-      getCountryCode: () => navigator.language.slice(3, 5) || 'GB',
-    },
+    locale,
     location: {getPosition: () => readPosition(navigator.geolocation)},
     network,
     secureStorage: createAsyncStorage('framecall-credentials'),

@@ -4,7 +4,7 @@ import {uses24HourClock} from 'react-native-localize';
 import {getTranslator, type Language} from './translator';
 
 /** A `Date`, an ISO 8601 instant or a `YYYY-MM-DD` calendar date. */
-type DateInput = Date | string;
+export type DateInput = Date | string;
 
 const DATE_PATTERNS = {
   en: {date: 'D MMM', day: 'ddd D MMM', dateWithYear: 'D MMM YYYY'},
@@ -13,7 +13,7 @@ const DATE_PATTERNS = {
 const MINUTES_PER_HOUR = 60;
 const MILLISECONDS_PER_MINUTE = 60_000;
 
-function applyPattern(
+export function applyPattern(
   date: DateInput,
   language: Language,
   pattern: string,
@@ -21,7 +21,7 @@ function applyPattern(
   return dayjs(date).locale(language).format(pattern);
 }
 
-function getDayOffset(date: DateInput, now: Date): number {
+export function getDayOffset(date: DateInput, now = new Date()): number {
   return dayjs(date).startOf('day').diff(dayjs(now).startOf('day'), 'day');
 }
 

@@ -40,11 +40,11 @@ export interface MapViewProps {
 
 /** An inline picker; the caller supplies the surrounding sheet or card. */
 export interface DatePickerProps {
-  mode: 'date' | 'time' | 'datetime';
+  mode: 'date' | 'time';
   value: Date;
   onChange: (value: Date) => void;
   label: string;
-  /** A BCP 47 language tag. */
+  /** A BCP 47 tag, which also selects the 12-hour or 24-hour clock. */
   locale: string;
   minimumDate?: Date;
   maximumDate?: Date;

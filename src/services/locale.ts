@@ -3,4 +3,5 @@ export interface LocaleService {
   getLanguageCodes(): string[];
   /** The device region's ISO 3166-1 code, such as "GB". */
   getCountryCode(): string;
+  uses24HourClock(): boolean;
 }

@@ -83,6 +83,7 @@ export class FakeLocale implements LocaleService {
 
   getLanguageCodes = () => this.languageCodes;
   getCountryCode = () => this.countryCode;
+  uses24HourClock = () => true;
 }
 
 export class FakeLocation implements LocationService {

@@ -8,15 +8,10 @@ import {Text} from 'components/Text';
 import {styles} from 'components/TextField/styles';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {formatDateTime, formatRelativeDay, formatTime} from 'i18n/format';
+import {formatRelativeDay} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import type {DatePickerProps} from 'services/components';
 import {useServices} from 'services/context';
-
-const FORMATTERS = {
-  date: formatRelativeDay,
-  time: formatTime,
-  datetime: formatDateTime,
-};
 
 interface DateFieldProps extends Omit<DatePickerProps, 'locale'> {
   error?: string;
@@ -32,10 +27,12 @@ export function DateField({
 }: DateFieldProps): ReactElement {
   const {label, mode, value} = pickerProps;
   const {t, language} = useTranslation();
+  const {formatTime, localeTag} = useTimeFormat();
   const {DatePicker} = useServices().components;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
-  const valueText = FORMATTERS[mode](value, language);
+  const valueText =
+    mode === 'time' ? formatTime(value) : formatRelativeDay(value, language);
 
   return (
     <Field label={label} error={error}>
@@ -55,7 +52,7 @@ export function DateField({
       <Sheet visible={isOpen} title={label} onClose={closeSheet}>
         <DatePicker
           testID={`${testID}-picker`}
-          locale={language}
+          locale={localeTag}
           {...pickerProps}
         />
         <Button

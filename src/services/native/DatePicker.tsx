@@ -16,6 +16,7 @@ export function DatePicker({
       accessibilityLabel={label}
       date={value}
       onDateChange={onChange}
+      is24hourSource="locale"
       theme="dark"
       dividerColor={colors.activeBorder}
       style={styles.picker}

@@ -1,7 +1,8 @@
-import {getCountry, getLocales} from 'react-native-localize';
+import {getCountry, getLocales, uses24HourClock} from 'react-native-localize';
 import type {LocaleService} from 'services/locale';
 
 export const locale: LocaleService = {
   getLanguageCodes: () => getLocales().map(({languageCode}) => languageCode),
   getCountryCode: getCountry,
+  uses24HourClock,
 };
