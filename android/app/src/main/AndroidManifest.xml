@@ -26,7 +26,8 @@
     android:localeConfig="@xml/locales_config"
     android:theme="@style/AppTheme"
     android:usesCleartextTraffic="${usesCleartextTraffic}"
-    android:supportsRtl="true">
+    android:supportsRtl="false"
+    tools:replace="android:allowBackup,android:supportsRtl">
     <activity
       android:name=".MainActivity"
       android:label="@string/app_name"
