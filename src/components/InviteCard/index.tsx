@@ -8,7 +8,8 @@ import {SenderCard} from 'components/SenderCard';
 import {Text} from 'components/Text';
 import type {Invite} from 'data/api';
 import {useTranslation} from 'i18n';
-import {formatDateTime, formatTimeRange, joinDetails} from 'i18n/format';
+import {joinDetails} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import type {MenuAction} from 'services/components';
 import {spacing} from 'theme';
 import {InviteButtons} from './InviteButtons';
@@ -33,7 +34,8 @@ interface InviteCardProps {
 
 /** An invite with the actions that its status allows the user. */
 export function InviteCard({invite, context}: InviteCardProps): ReactElement {
-  const {t, language} = useTranslation();
+  const {t} = useTranslation();
+  const {formatDateTime, formatTimeRange} = useTimeFormat();
   const actions = useInviteActions(invite);
   const reportAction = useReportAction('invite', invite.id);
   const {start, end, status, venue, message} = invite;
@@ -55,8 +57,8 @@ export function InviteCard({invite, context}: InviteCardProps): ReactElement {
       sender={invite.from}
       details={
         context === 'venuePage'
-          ? formatTimeRange(start, end, language)
-          : joinDetails([formatDateTime(start, language), venue?.name])
+          ? formatTimeRange(start, end)
+          : joinDetails([formatDateTime(start), venue?.name])
       }
       trailing={
         menuActions.length > 0 && (

@@ -8,7 +8,7 @@ import type {Conversation} from 'data/api';
 import {selectHasFailedMessage} from 'data/outbox';
 import {useAppSelector} from 'data/redux/hooks';
 import {useTranslation} from 'i18n';
-import {formatRecency} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 
 interface ConversationProps {
   conversation: Conversation;
@@ -43,7 +43,8 @@ function Preview({
 export function ConversationRow({
   conversation,
 }: ConversationProps): ReactElement {
-  const {t, language} = useTranslation();
+  const {t} = useTranslation();
+  const {formatRecency} = useTimeFormat();
   const navigation = useNavigation();
   const {player, lastMessage, unreadCount} = conversation;
   return (
@@ -62,7 +63,7 @@ export function ConversationRow({
           />
         ) : (
           <Text variant="caption" color="textSecondary">
-            {formatRecency(lastMessage.sentAt, language)}
+            {formatRecency(lastMessage.sentAt)}
           </Text>
         )
       }

@@ -8,20 +8,14 @@ import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import type {Invite} from 'data/api';
 import {useTranslation} from 'i18n';
-import {
-  formatMonth,
-  formatRelativeDay,
-  formatTime,
-  joinDetails,
-} from 'i18n/format';
+import {formatMonth, joinDetails} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import {styles} from '../styles';
 
 function DateTile({date, isAccepted}: {date: string; isAccepted: boolean}) {
   const {language} = useTranslation();
   return (
-    <View
-      aria-hidden
-      style={[styles.dateTile, isAccepted && styles.acceptedDateTile]}>
+    <View style={[styles.dateTile, isAccepted && styles.acceptedDateTile]}>
       <Text variant="label" color="textMuted" allowFontScaling={false}>
         {formatMonth(date, language)}
       </Text>
@@ -38,13 +32,16 @@ function DateTile({date, isAccepted}: {date: string; isAccepted: boolean}) {
 /** An upcoming game with Start match, or the user's unanswered invite with Cancel. */
 export function InviteRow({invite}: {invite: Invite}): ReactElement {
   const {t, language} = useTranslation();
+  const {formatTime} = useTimeFormat();
   const navigation = useNavigation();
   const {opponent, isCancelling, requestCancellation, startMatch} =
     useInviteActions(invite);
   const {start, venue} = invite;
   const isAccepted = invite.status === 'accepted';
   const name = opponent?.displayName ?? t('community.inbox.openInvite');
-  const startText = `${formatRelativeDay(start, language)} ${formatTime(start, language)}`;
+  const weekday = dayjs().isSame(start, 'day')
+    ? t('common.today')
+    : dayjs(start).locale(language).format('ddd');
 
   function openDetails(): void {
     if (opponent) {
@@ -61,7 +58,7 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
       title={isAccepted ? t('community.inbox.gameWith', {name}) : name}
       subtitle={
         <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {joinDetails([startText, venue?.name])}
+          {joinDetails([`${weekday} ${formatTime(start)}`, venue?.name])}
         </Text>
       }
       action={

@@ -3,7 +3,8 @@ import {View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
-import {formatTime, joinDetails} from 'i18n/format';
+import {joinDetails} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import {styles} from '../styles';
 
 type DeliveryState = 'sending' | 'sent' | 'read';
@@ -36,12 +37,13 @@ interface BubbleCaptionProps {
 }
 
 export function BubbleCaption({time, state}: BubbleCaptionProps): ReactElement {
-  const {t, language} = useTranslation();
+  const {t} = useTranslation();
+  const {formatTime} = useTimeFormat();
   return (
     <View testID={state && `message-${state}`} style={styles.caption}>
       <Text variant="tag" color="textSecondary">
         {joinDetails([
-          time && formatTime(time, language),
+          time && formatTime(time),
           state && t(`community.thread.states.${state}`),
         ])}
       </Text>

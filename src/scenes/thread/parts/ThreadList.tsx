@@ -82,7 +82,7 @@ export function ThreadList({
           />
         ) : null
       }
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       showsVerticalScrollIndicator={false}

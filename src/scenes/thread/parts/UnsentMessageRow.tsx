@@ -11,7 +11,7 @@ import {
 } from 'data/outbox';
 import {useAppDispatch} from 'data/redux/hooks';
 import {useTranslation} from 'i18n';
-import {formatTime} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import {styles} from '../styles';
 import {Bubble, BubbleCaption} from './Bubble';
 
@@ -21,7 +21,8 @@ interface FailureNoticeProps {
 }
 
 function FailureNotice({messageId, failure}: FailureNoticeProps) {
-  const {t, language} = useTranslation();
+  const {t} = useTranslation();
+  const {formatTime} = useTimeFormat();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
 
@@ -49,7 +50,7 @@ function FailureNotice({messageId, failure}: FailureNoticeProps) {
         style={styles.failureText}>
         {failure.reason === 'rateLimit'
           ? t('community.thread.failures.rateLimit', {
-              time: formatTime(failure.retryAt, language),
+              time: formatTime(failure.retryAt),
             })
           : t(`community.thread.failures.${failure.reason}`)}
       </Text>
