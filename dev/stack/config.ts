@@ -48,6 +48,7 @@ export function getServerEnvironment(
     DATABASE_URL: config.databaseUrl,
     REDIS_URL: config.redisUrl,
     JWT_SECRET: 'development-secret-that-protects-nothing',
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warn',
     SMTP_HOST: HOST,
     SMTP_PORT: String(config.smtpPort),
     SMTP_TLS: 'none',
