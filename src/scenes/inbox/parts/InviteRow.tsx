@@ -8,7 +8,7 @@ import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
 import type {Invite} from 'data/api';
 import {useTranslation} from 'i18n';
-import {formatMonth, joinDetails} from 'i18n/format';
+import {applyPattern, formatMonth, joinDetails} from 'i18n/format';
 import {useTimeFormat} from 'i18n/timeFormat';
 import {styles} from '../styles';
 
@@ -41,7 +41,7 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
   const name = opponent?.displayName ?? t('community.inbox.openInvite');
   const weekday = dayjs().isSame(start, 'day')
     ? t('common.today')
-    : dayjs(start).locale(language).format('ddd');
+    : applyPattern(start, language, 'ddd');
 
   function openDetails(): void {
     if (opponent) {
