@@ -1,7 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Dimensions} from 'react-native';
 import {setActiveMatch} from 'data/redux/activeMatch';
 import type {ActiveMatch} from 'domain/record/types';
+import {pressControls} from './interactions';
 import {renderApp, type RenderedApp} from './renderApp';
 import {listControlTestIds} from './shotControls';
 import {buildActiveMatch} from './shotNotation';
@@ -20,15 +21,6 @@ export async function renderScoreboard(
 
 export function resizeWindow(width: number, height: number): void {
   act(() => Dimensions.set({window: {width, height, scale: 2, fontScale: 1}}));
-}
-
-export async function pressControls(...testIds: string[]): Promise<void> {
-  for (const testId of testIds) {
-    const control = await screen.findByTestId(testId);
-    await act(async () => {
-      fireEvent.press(control);
-    });
-  }
 }
 
 export function pressShots(notation: string): Promise<void> {

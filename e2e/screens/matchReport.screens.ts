@@ -25,10 +25,10 @@ const LONGEST_NAMES = {
 /** Opens `match` as another phone's backup, which is faster than tapping its shots. */
 async function resumeMatch(page: Page, match: ActiveMatch) {
   const account = await createAccount();
-  const startedAt = dayjs().subtract(102, 'minute').toISOString();
   await account.api.put(`/sync/active-matches/${match.id}`, {
     ...match,
-    startedAt,
+    startedAt: dayjs().subtract(102, 'minute').toISOString(),
+    updatedAt: dayjs().toISOString(),
   });
   await openSignedIn(page, account);
   await clickControls(page, 'resume-remote-match');
@@ -88,7 +88,14 @@ defineScreenState('match-detail-result', async page => {
 defineScreenState('match-detail-leads', async page => {
   await openRecord(page, generateSeason());
   await openLatestMatch(page);
-  await page.getByTestId('lead-chart').nth(1).scrollIntoViewIfNeeded();
+  await expect(page.getByTestId('share-match')).toBeVisible();
+  // The list is virtualised, so the charts exist only once it has scrolled.
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(page.getByTestId('lead-chart').nth(1)).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
 });
 
 defineScreenState('match-detail-delete', async page => {

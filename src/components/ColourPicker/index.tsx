@@ -57,7 +57,7 @@ export function ColourPicker<Value extends BallValue | null>({
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', justifyContent: 'space-between'},
+  row: {flexDirection: 'row', justifyContent: 'space-around'},
   option: {
     width: sizes.touchTarget + 2,
     height: sizes.touchTarget + 2,

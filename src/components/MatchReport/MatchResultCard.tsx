@@ -2,11 +2,16 @@ import dayjs from 'dayjs';
 import type {ReactElement} from 'react';
 import type {IconName} from 'components/Icon';
 import {ResultCard} from 'components/ResultCard';
-import {getMatchOutcome, type MatchOutcome} from 'domain/record/outcomes';
+import {
+  getFramesWon,
+  getMatchOutcome,
+  type MatchOutcome,
+} from 'domain/record/outcomes';
 import type {MatchSummary} from 'domain/record/types';
 import {getPlayerNames, type Player} from 'domain/scoring';
 import {useTranslation, type TranslationKey} from 'i18n';
-import {formatDateTime, formatDuration, joinDetails} from 'i18n/format';
+import {formatDuration, joinDetails} from 'i18n/format';
+import {useTimeFormat} from 'i18n/timeFormat';
 import {formatMatchSetup} from './formatMatchSetup';
 
 /** A longer match was resumed on another day, so its duration is not playing time. */
@@ -41,6 +46,7 @@ export function MatchResultCard({
   showSetup = false,
 }: MatchResultCardProps): ReactElement {
   const {t, language} = useTranslation();
+  const {formatDateTime} = useTimeFormat();
   const names = getPlayerNames(match);
   const {icon, headlineKey, winner} = RESULTS[getMatchOutcome(match)];
   const durationMs = dayjs(match.endedAt).diff(match.startedAt);
@@ -50,7 +56,7 @@ export function MatchResultCard({
   ]);
   const details = showSetup
     ? [
-        formatDateTime(match.endedAt, language),
+        formatDateTime(match.endedAt),
         venueAndDuration,
         formatMatchSetup(match, t),
       ]
@@ -61,7 +67,7 @@ export function MatchResultCard({
       icon={icon}
       headline={t(headlineKey, winner ? {name: names[winner]} : undefined)}
       names={names}
-      scores={{owner: match.framesOwner, opponent: match.framesOpponent}}
+      scores={getFramesWon(match)}
       leader={winner}
       details={details.filter(line => line !== '')}
     />

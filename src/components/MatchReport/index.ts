@@ -1,5 +1,5 @@
 export {FrameTable} from './FrameTable';
-export {MatchBreakList} from './MatchBreakList';
+export {MatchReportScreen} from './MatchReportScreen';
 export {MatchResultCard} from './MatchResultCard';
 export {MatchStatistics} from './MatchStatistics';
 export {ShareMatchButton} from './ShareMatchButton';

@@ -4,8 +4,13 @@ import {StyleSheet, View} from 'react-native';
 import {ListRow} from 'components/ListRow';
 import {SyncStateIcon} from 'components/SyncStateIcon';
 import {Text} from 'components/Text';
-import {getMatchOutcome, type MatchOutcome} from 'domain/record/outcomes';
+import {
+  getFramesWon,
+  getMatchOutcome,
+  type MatchOutcome,
+} from 'domain/record/outcomes';
 import type {MatchSummary} from 'domain/record/types';
+import {formatScore} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {formatRelativeDay, joinDetails} from 'i18n/format';
 import {colors, radii, sizes, type ColorName} from 'theme';
@@ -55,7 +60,7 @@ export function MatchRow({match}: {match: MatchSummary}): ReactElement {
       trailing={
         <>
           <SyncStateIcon recordId={match.id} />
-          <Text variant="heading">{`${match.framesOwner}–${match.framesOpponent}`}</Text>
+          <Text variant="heading">{formatScore(getFramesWon(match))}</Text>
         </>
       }
       onPress={() => navigation.navigate('MatchDetail', {matchId: match.id})}

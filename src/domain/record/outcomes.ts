@@ -1,3 +1,4 @@
+import type {PerPlayer} from 'domain/scoring/types';
 import type {MatchSummary} from './types';
 
 /** A match result from the owner's side. */
@@ -7,6 +8,10 @@ export type OutcomeCounts = Record<MatchOutcome, number>;
 export interface FrameCounts {
   won: number;
   lost: number;
+}
+
+export function getFramesWon(match: MatchSummary): PerPlayer<number> {
+  return {owner: match.framesOwner, opponent: match.framesOpponent};
 }
 
 export function getMatchOutcome(

@@ -166,7 +166,7 @@ describe('the summary of a saved match', () => {
     ).toEqual([]);
   });
 
-  it('ends at the last change and not at the time of saving', () => {
+  it('ends at the last shot and not at the time of saving', () => {
     const match = buildActiveMatch('1', {
       updatedAt: '2025-03-14T12:00:00.000Z',
     });

@@ -1,5 +1,6 @@
-import {getPlayerNames, type Frame} from 'domain/scoring';
+import {formatScore, getPlayerNames, type Frame} from 'domain/scoring';
 import type {MatchReport} from './matchReport';
+import {getFramesWon} from './outcomes';
 import type {MatchSummary} from './types';
 
 /** The translated parts of the text. */
@@ -26,11 +27,11 @@ export function formatShareText(
     if (winner === null) {
       remarks.push(labels.unfinishedFrame);
     }
-    const line = `${labels.formatFrame(number)}: ${scores.owner}–${scores.opponent}`;
+    const line = `${labels.formatFrame(number)}: ${formatScore(scores)}`;
     return remarks.length === 0 ? line : `${line} (${remarks.join(', ')})`;
   }
 
-  const result = `${names.owner} ${summary.framesOwner}–${summary.framesOpponent} ${names.opponent}`;
+  const result = `${names.owner} ${formatScore(getFramesWon(summary))} ${names.opponent}`;
   const paragraphs = [
     [result, ...labels.details],
     report.frames.map(formatFrameLine),

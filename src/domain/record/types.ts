@@ -28,7 +28,7 @@ export interface ActiveMatch extends MatchHeader {
   frameShots: Shot[][];
   notableMarks: NotableMark[];
   voiceEnabled: boolean;
-  /** The time of the latest change, which becomes `endedAt` on save. */
+  /** The time of the last shot, plus 1 ms for each later edit. It becomes `endedAt`. */
   updatedAt: Timestamp;
 }
 

@@ -6,7 +6,7 @@ import {findNewPersonalBest} from './personalBest';
 
 const BREAK_OF_24 = '1 7 1 7 1 7';
 
-function findAfter(notation: string, savedBest: number | null) {
+function findPersonalBestAfter(notation: string, savedBest: number | null) {
   const match = buildActiveMatch(notation);
   const {frames, currentFrame} = replayMatch(match, match.frameShots);
   return findNewPersonalBest(
@@ -21,11 +21,12 @@ test.each([
   ['ends with a foul', `${BREAK_OF_24} F4`, 23],
   ['is the first of 20 or more in an empty record', `${BREAK_OF_24} -`, null],
 ])('a break that %s is a personal best', (_title, notation, savedBest) => {
-  expect(findAfter(notation, savedBest)).toBe(24);
+  expect(findPersonalBestAfter(notation, savedBest)).toBe(24);
 });
 
 test.each([
   ['is still in progress', BREAK_OF_24, 23],
+  ['ended before the last visit', `${BREAK_OF_24} - -`, 23],
   ['equals the saved best', `${BREAK_OF_24} -`, 24],
   ["is the opponent's", `- ${BREAK_OF_24} -`, 23],
   [
@@ -36,5 +37,5 @@ test.each([
   ['is below 20 in an empty record', '1 7 -', null],
   ['is above 147', `- F4 FB 7 ${MAXIMUM}`, 100],
 ])('a break that %s is not a personal best', (_title, notation, savedBest) => {
-  expect(findAfter(notation, savedBest)).toBeNull();
+  expect(findPersonalBestAfter(notation, savedBest)).toBeNull();
 });

@@ -5,6 +5,20 @@ import type {Frame} from './frame';
 /** Without this minimum, an empty record would celebrate the first red. */
 const MIN_FIRST_PERSONAL_BEST = 20;
 
+/** Returns the owner's highest points in `matchBreaks` if they beat `savedBest`. */
+export function findMatchPersonalBest(
+  matchBreaks: readonly MatchBreak[],
+  savedBest: number | null,
+): number | null {
+  const savableBreaks = matchBreaks.filter(
+    ({points}) => points <= MAXIMUM_BREAK,
+  );
+  const highestPoints = getHighestBreakPoints(savableBreaks, 'owner');
+  const minPoints =
+    savedBest === null ? MIN_FIRST_PERSONAL_BEST : savedBest + 1;
+  return highestPoints >= minPoints ? highestPoints : null;
+}
+
 /**
  * Returns the points of the owner's break if it has just ended in `frame` and
  * beats both `savedBest` and the earlier entries of `matchBreaks`.
@@ -14,22 +28,11 @@ export function findNewPersonalBest(
   matchBreaks: readonly MatchBreak[],
   savedBest: number | null,
 ): number | null {
-  const visit = frame.visits[frame.visits.length - 1];
-  if (
-    !visit?.isFinished ||
-    visit.player !== 'owner' ||
-    visit.points > MAXIMUM_BREAK
-  ) {
+  const lastVisit = frame.visits[frame.visits.length - 1];
+  if (!lastVisit?.isFinished || lastVisit.points === 0) {
     return null;
   }
-  const earlierBreaks = matchBreaks
-    .slice(0, -1)
-    .filter(({points}) => points <= MAXIMUM_BREAK);
-  const beatsRecord =
-    savedBest === null
-      ? visit.points >= MIN_FIRST_PERSONAL_BEST
-      : visit.points > savedBest;
-  const beatsMatch =
-    visit.points > getHighestBreakPoints(earlierBreaks, 'owner');
-  return beatsRecord && beatsMatch ? visit.points : null;
+  const bestBefore = findMatchPersonalBest(matchBreaks.slice(0, -1), savedBest);
+  const bestAfter = findMatchPersonalBest(matchBreaks, savedBest);
+  return bestAfter === bestBefore ? null : bestAfter;
 }

@@ -57,6 +57,23 @@ describe('the warning and snookers needed', () => {
     });
   });
 
+  test("the leader's colour after the last red does not reduce the snookers needed", () => {
+    expect(readRemaining(`${'1 6 '.repeat(5)} 1`)).toMatchObject({
+      scores: [36, 0],
+      remaining: 34,
+      snookers: {player: 'opponent', count: 3},
+    });
+  });
+
+  test('a figure above the gap gives no warning, although snookers are needed', () => {
+    expect(readRemaining(`${'1 5 '.repeat(5)} 1`)).toMatchObject({
+      scores: [31, 0],
+      remaining: 34,
+      isWarningActive: false,
+      snookers: {player: 'opponent', count: 1},
+    });
+  });
+
   test('a gap equal to the points remaining gives no warning', () => {
     expect(readRemaining(`${'1 6 '.repeat(5)} -`)).toMatchObject({
       scores: [35, 0],

@@ -1,6 +1,6 @@
 import {BLACK, RED} from './balls';
 import type {Frame, Position} from './frame';
-import {getLeader, getOtherPlayer, getScoreGap} from './players';
+import {getOtherPlayer, getScoreGap, PLAYERS} from './players';
 import {getMinimumFoulPoints, isOnlyBlackLeft, sumColoursLeft} from './table';
 import type {Player} from './types';
 
@@ -28,27 +28,41 @@ export function getPendingColourPoints(position: Position): number {
   return position.isColourPending && position.redsLeft > 0 ? BLACK : 0;
 }
 
-/** The part of the score gap that the trailing player cannot make up by potting. */
-function getShortfall(frame: Frame): number {
-  const isStrikerAhead = getLeader(frame.scores) === frame.striker;
-  const availablePoints =
-    getPointsRemaining(frame) +
-    (isStrikerAhead ? 0 : getPendingColourPoints(frame));
-  return getScoreGap(frame.scores) - availablePoints;
+/** Only the striker can pot a pending colour. */
+function getPointsAvailable(frame: Frame, player: Player): number {
+  return player === frame.striker
+    ? getPointsRemaining(frame) + getPendingColourPoints(frame)
+    : getPointsRemaining({...frame, isColourPending: false});
+}
+
+/** The part of the deficit of `player` that pots alone cannot make up. */
+function getPenaltyPointsNeeded(frame: Frame, player: Player): number {
+  const deficit = frame.scores[getOtherPlayer(player)] - frame.scores[player];
+  return deficit - getPointsAvailable(frame, player);
+}
+
+function findPlayerNeedingPenalties(frame: Frame): Player | undefined {
+  return frame.phase === 'playing'
+    ? PLAYERS.find(player => getPenaltyPointsNeeded(frame, player) > 0)
+    : undefined;
 }
 
 /** Whether the points-remaining figure is shown in red. */
 export function isRemainingWarningActive(frame: Frame): boolean {
-  return frame.phase === 'playing' && getShortfall(frame) > 0;
+  return (
+    getScoreGap(frame.scores) > getPointsRemaining(frame) &&
+    findPlayerNeedingPenalties(frame) !== undefined
+  );
 }
 
 export function getSnookersNeeded(frame: Frame): SnookersNeeded | null {
-  const leader = getLeader(frame.scores);
-  if (!leader || !isRemainingWarningActive(frame) || isOnlyBlackLeft(frame)) {
+  const player = findPlayerNeedingPenalties(frame);
+  if (!player || isOnlyBlackLeft(frame)) {
     return null;
   }
+  const penaltyPoints = getPenaltyPointsNeeded(frame, player);
   return {
-    player: getOtherPlayer(leader),
-    count: Math.ceil(getShortfall(frame) / getMinimumFoulPoints(frame)),
+    player,
+    count: Math.ceil(penaltyPoints / getMinimumFoulPoints(frame)),
   };
 }

@@ -20,16 +20,16 @@ export function isOnlyBlackLeft(table: TableState): boolean {
   return table.lowestColour === BLACK;
 }
 
+export function listColoursLeft(table: TableState): ColourValue[] {
+  const lowestColour = table.lowestColour ?? YELLOW;
+  return isTableCleared(table)
+    ? []
+    : COLOURS.filter(colour => colour >= lowestColour);
+}
+
 /** The total value of the colours on the table: 27 until the yellow is cleared. */
 export function sumColoursLeft(table: TableState): number {
-  if (isTableCleared(table)) {
-    return 0;
-  }
-  const lowestColour = table.lowestColour ?? YELLOW;
-  return COLOURS.filter(colour => colour >= lowestColour).reduce(
-    (total, colour) => total + colour,
-    0,
-  );
+  return listColoursLeft(table).reduce((total, colour) => total + colour, 0);
 }
 
 export function getBallsOn(position: Position): readonly BallValue[] {

@@ -52,7 +52,6 @@ export const record: typeof english = {
     others: 'Weitere Breaks, neueste zuerst',
     description: '%{points}er-Break',
     edit: '%{points}er-Break bearbeiten',
-    markNotable: '%{points}er-Break von %{name} als Highlight markieren',
   },
   match: {
     title: 'Match',
@@ -61,7 +60,7 @@ export const record: typeof english = {
     drawn: 'Unentschieden',
     unfinished: 'Match abgebrochen',
     unfinishedFrame: 'nicht beendet',
-    handicap: '%{points} Vorgabe für %{name}',
+    handicap: 'Vorgabe für %{name}: %{points}',
     totalPoints: 'Punkte gesamt',
     averageBreak: 'Break-Schnitt',
     fouls: 'Fouls',
@@ -87,9 +86,10 @@ export const record: typeof english = {
   },
   summary: {
     title: 'Matchbericht',
-    undo: 'Rückgängig',
     save: 'Speichern',
     saved: 'Match gespeichert',
+    personalBest: 'Neuer Rekord',
+    personalBestHint: 'Dein bisher höchstes Break',
     earlyEnd: 'Vorzeitig beendet',
     statuses: {finished: 'Frames werten', abandoned: 'Abgebrochen'},
     statusHints: {

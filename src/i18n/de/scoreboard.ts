@@ -78,6 +78,7 @@ export const scoreboard: typeof english = {
       '%{name} steht bei einem Break von %{points}. Gib an, was noch liegt, dann die Punkte seitdem.',
     points: 'Punkte',
     range: 'Diese Bälle ergeben %{range}.',
+    twoTotals: 'Diese Bälle ergeben %{min} oder %{max}.',
     rangeExcept: 'Diese Bälle ergeben %{range}, aber nicht %{skipped}.',
     required: 'Gib die Punkte als ganze Zahl ein.',
     impossible: 'Diese Punktzahl ist nicht möglich.',
@@ -105,7 +106,7 @@ export const scoreboard: typeof english = {
   correction: {
     open: '%{shot} korrigieren',
     potTitle: 'Welche Farbe war es?',
-    foulTitle: 'Wie viel zählte das Foul?',
+    foulTitle: 'Wie viele Foulpunkte?',
     hint: 'Der Frame wird ab diesem Stoß neu gezählt.',
     done: 'Stoß korrigiert',
     notCorrectable: 'Dieser Stoß lässt sich nicht ändern.',

@@ -49,7 +49,6 @@ export const record = {
     others: 'Other breaks, newest first',
     description: 'Break of %{points}',
     edit: 'Edit break of %{points}',
-    markNotable: "Mark %{name}'s %{points} notable",
   },
   match: {
     title: 'Match',
@@ -84,9 +83,10 @@ export const record = {
   },
   summary: {
     title: 'Match summary',
-    undo: 'Undo',
     save: 'Save match',
     saved: 'Match saved',
+    personalBest: 'New personal best',
+    personalBestHint: 'Your highest break so far',
     earlyEnd: 'Ended early',
     statuses: {finished: 'Count the frames', abandoned: 'Unfinished'},
     statusHints: {

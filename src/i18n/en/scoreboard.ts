@@ -76,6 +76,7 @@ export const scoreboard = {
       '%{name} is on a break of %{points}. Set the balls left, then the points scored since.',
     points: 'Points',
     range: 'These balls make %{range}.',
+    twoTotals: 'These balls make %{min} or %{max}.',
     rangeExcept: 'These balls make %{range}, but not %{skipped}.',
     required: 'Enter the points as a whole number.',
     impossible: "That total isn't possible.",

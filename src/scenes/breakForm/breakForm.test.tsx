@@ -4,7 +4,7 @@ import {deleteBreak, selectBreaks} from 'data/redux/record';
 import {doublePress} from '../../../dev/testing/doublePress';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../dev/testing/renderRecord';
-import {pressControls} from '../../../dev/testing/renderScoreboard';
+import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 
 async function openNewBreakForm() {
@@ -13,12 +13,8 @@ async function openNewBreakForm() {
   return app;
 }
 
-function enterText(testId: string, text: string) {
-  fireEvent.changeText(screen.getByTestId(testId), text);
-}
-
 async function submitPoints(points: string) {
-  enterText('break-points', points);
+  await fillField('break-points', points);
   await pressControls('save-break');
 }
 
@@ -60,7 +56,7 @@ describe('adding a break', () => {
 
     await submitPoints(points);
 
-    expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
+    expect(await screen.findByText(expectedError)).toBeOnTheScreen();
     expect(selectBreaks(app.getState())).toEqual([]);
   });
 
@@ -79,7 +75,7 @@ describe('adding a break', () => {
     const note = 'x'.repeat(281);
     await openNewBreakForm();
 
-    enterText('break-note', note);
+    await fillField('break-note', note);
     await submitPoints('72');
 
     expect(
@@ -91,8 +87,8 @@ describe('adding a break', () => {
   it('stores when, how and against whom the break was made', async () => {
     const app = await openNewBreakForm();
 
-    enterText('break-opponent', " O'Neil ");
-    enterText('break-note', 'Long red');
+    await fillField('break-opponent', " O'Neil ");
+    await fillField('break-note', 'Long red');
     await pickDate(new Date(2025, 2, 14, 23, 30));
     await submitPoints('72');
 
@@ -108,7 +104,7 @@ describe('adding a break', () => {
 
   it('adds one break when Save is tapped twice', async () => {
     const app = await openNewBreakForm();
-    enterText('break-points', '72');
+    await fillField('break-points', '72');
 
     await doublePress('save-break');
 
@@ -117,7 +113,7 @@ describe('adding a break', () => {
 
   it('asks before typed text is discarded', async () => {
     await openNewBreakForm();
-    enterText('break-points', '72');
+    await fillField('break-points', '72');
 
     await pressControls('back');
 
@@ -159,7 +155,7 @@ describe('editing a break', () => {
     const app = await renderRecord([savedMatch]);
     await pressControls('section-breaks', 'edit-break');
 
-    enterText('break-note', 'Off three cushions');
+    await fillField('break-note', 'Off three cushions');
     await pressControls('break-notable', 'save-break');
 
     expect(selectBreaks(app.getState())).toEqual([

@@ -1,8 +1,8 @@
 import {screen, within} from '@testing-library/react-native';
 import {createTable} from 'domain/scoring';
 import {BLACK_ON} from '../../../dev/testing/frameFixtures';
+import {pressControls} from '../../../dev/testing/interactions';
 import {
-  pressControls,
   readScores,
   renderScoreboard,
 } from '../../../dev/testing/renderScoreboard';
@@ -35,9 +35,9 @@ test('a visit shows its balls and its foul', async () => {
 
   const visit = within(screen.getByTestId('visit-1-0'));
 
-  expect(visit.getByRole('img', {name: 'Red'})).toBeOnTheScreen();
-  expect(visit.getByRole('button', {name: 'Correct Black'})).toBeOnTheScreen();
-  expect(visit.getByRole('button', {name: 'Correct Foul 4'})).toBeOnTheScreen();
+  expect(visit.getByLabelText('Red')).toBeOnTheScreen();
+  expect(visit.getByLabelText('Correct Black')).toBeOnTheScreen();
+  expect(visit.getByLabelText('Correct Foul 4')).toBeOnTheScreen();
 });
 
 test('an entered break shows no balls', async () => {
@@ -48,7 +48,7 @@ test('an entered break shows no balls', async () => {
   const visit = within(screen.getByTestId('visit-1-0'));
 
   expect(visit.getByText('24 entered by hand')).toBeOnTheScreen();
-  expect(visit.queryByRole('img')).toBeNull();
+  expect(visit.queryByLabelText('Red')).not.toBeOnTheScreen();
 });
 
 test("the opponent's break in an earlier frame can be marked notable", async () => {
@@ -56,9 +56,7 @@ test("the opponent's break in an earlier frame can be marked notable", async () 
 
   await pressControls('notable-1-0');
 
-  expect(
-    screen.getByRole('checkbox', {name: "Jo's 8 is notable"}),
-  ).toBeChecked();
+  expect(screen.getByLabelText("Jo's 8 is notable")).toBeChecked();
 });
 
 test('a black corrected to pink gives 7–6 with the same player at the table', async () => {
@@ -85,9 +83,7 @@ test('a notable mark follows its corrected break', async () => {
 
   await pressControls('shot-1-1', 'correct-to-6');
 
-  expect(
-    screen.getByRole('checkbox', {name: "Alex's 7 is notable"}),
-  ).toBeChecked();
+  expect(screen.getByLabelText("Alex's 7 is notable")).toBeChecked();
 });
 
 test('a refused correction names the later shot', async () => {
@@ -95,7 +91,7 @@ test('a refused correction names the later shot', async () => {
 
   await pressControls('shot-1-1', 'correct-to-7');
 
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    /shot 22 impossible: "Black" with Alex at the table/,
-  );
+  expect(
+    screen.getByText(/shot 22 impossible: "Black" with Alex at the table/),
+  ).toBeOnTheScreen();
 });

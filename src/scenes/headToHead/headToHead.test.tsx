@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {selectActiveMatch} from 'data/redux/activeMatch';
 import {renderRecord} from '../../../dev/testing/renderRecord';
-import {pressControls} from '../../../dev/testing/renderScoreboard';
+import {pressControls} from '../../../dev/testing/interactions';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 
 describe('Head to Head', () => {

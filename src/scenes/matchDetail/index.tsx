@@ -1,21 +1,19 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {Banner} from 'components/Banner';
 import {EditBreakButton} from 'components/BreakRow/EditBreakButton';
-import {Button} from 'components/Button';
 import {Header} from 'components/Header';
+import {IconButton} from 'components/IconButton';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
 import {
   FrameTable,
-  MatchBreakList,
+  MatchReportScreen,
   MatchResultCard,
   MatchStatistics,
   ShareMatchButton,
 } from 'components/MatchReport';
 import {MissingContentScreen} from 'components/MissingContentScreen';
-import {Screen} from 'components/Screen';
 import {Skeleton, SkeletonList} from 'components/Skeleton';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectMatchById} from 'data/redux/record';
@@ -23,8 +21,6 @@ import type {MatchSummary} from 'domain/record/types';
 import {getPlayerNames, type NotableMark} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
-import {FrameLeads} from './parts/FrameLeads';
-import {styles} from './styles';
 import {useMatchDetailViewModel} from './useMatchDetailViewModel';
 
 function MatchDetailContent({match}: {match: MatchSummary}) {
@@ -40,15 +36,29 @@ function MatchDetailContent({match}: {match: MatchSummary}) {
     };
   }
 
+  const headerActions = (
+    <>
+      {report && <ShareMatchButton match={match} report={report} />}
+      <IconButton
+        testID="delete-match"
+        icon="trash-can-outline"
+        color="alert"
+        label={t('record.match.delete')}
+        onPress={viewModel.confirmDeletion}
+      />
+    </>
+  );
+
   return (
-    <Screen
+    <MatchReportScreen
       testID="match-detail"
       header={
-        <Header
-          title={t('record.match.title')}
-          actions={report && <ShareMatchButton match={match} report={report} />}
-        />
-      }>
+        <Header title={t('record.match.title')} actions={headerActions} />
+      }
+      names={getPlayerNames(match)}
+      breaks={report?.breaks}
+      getBreakRowProps={getBreakRowProps}
+      chartFrames={report?.frames}>
       {shotsStatus === 'error' && (
         <Banner
           tone="error"
@@ -62,22 +72,9 @@ function MatchDetailContent({match}: {match: MatchSummary}) {
       )}
       <MatchResultCard match={match} showSetup />
       <FrameTable match={match} breaks={report?.breaks ?? []} />
-      {shotsStatus === 'loading' && (
-        <View style={styles.loading}>
-          <Skeleton height={200} />
-          <SkeletonList rowCount={2} />
-        </View>
-      )}
+      {shotsStatus === 'loading' && <Skeleton height={200} />}
       {report && (
-        <>
-          <MatchStatistics match={match} statistics={report.statistics} />
-          <MatchBreakList
-            match={match}
-            breaks={report.breaks}
-            getRowProps={getBreakRowProps}
-          />
-          <FrameLeads frames={report.frames} names={getPlayerNames(match)} />
-        </>
+        <MatchStatistics match={match} statistics={report.statistics} />
       )}
       <ListGroup>
         <ListRow
@@ -88,15 +85,8 @@ function MatchDetailContent({match}: {match: MatchSummary}) {
           onPress={viewModel.openHeadToHead}
         />
       </ListGroup>
-      <Button
-        testID="delete-match"
-        variant="danger"
-        icon="trash-can-outline"
-        label={t('record.match.delete')}
-        onPress={viewModel.confirmDeletion}
-        style={styles.delete}
-      />
-    </Screen>
+      {shotsStatus === 'loading' && <SkeletonList rowCount={2} />}
+    </MatchReportScreen>
   );
 }
 

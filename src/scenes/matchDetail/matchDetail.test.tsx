@@ -2,7 +2,7 @@ import {screen, within} from '@testing-library/react-native';
 import {deleteMatch, selectBreaks, selectMatches} from 'data/redux/record';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../dev/testing/renderRecord';
-import {pressControls} from '../../../dev/testing/renderScoreboard';
+import {pressControls} from '../../../dev/testing/interactions';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 
 const savedMatch = buildSavedMatch(
@@ -14,10 +14,11 @@ const savedMatch = buildSavedMatch(
   },
 );
 
+/** Resolves once the last row of the list is rendered. */
 async function renderMatchDetail() {
   const app = await renderRecord([savedMatch]);
   await pressControls('match-row');
-  await screen.findByTestId('share-match');
+  await screen.findByText('Jo led by up to 3');
   return app;
 }
 
@@ -57,6 +58,16 @@ describe('Match Detail', () => {
       'Alex led by up to 18',
       'Jo led by up to 3',
     ]);
+  });
+
+  it('draws only the visible charts of a match of 35 frames', async () => {
+    const notation = `${'WIN_A | WIN_B |'.repeat(17)} WIN_A`;
+    await renderRecord([buildSavedMatch(notation, {bestOf: 35})]);
+
+    await pressControls('match-row');
+
+    const charts = await screen.findAllByTestId('lead-chart');
+    expect(charts.length).toBeLessThan(20);
   });
 
   it('shares the match as text', async () => {

@@ -1,18 +1,16 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import {Button} from 'components/Button';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {
   FrameTable,
-  MatchBreakList,
+  MatchReportScreen,
   MatchResultCard,
   MatchStatistics,
   ShareMatchButton,
 } from 'components/MatchReport';
 import {MissingContentScreen} from 'components/MissingContentScreen';
+import {NotableToggle} from 'components/NotableToggle';
 import {PlayedHereOffer} from 'components/PlayedHereOffer';
-import {Screen} from 'components/Screen';
 import {selectActiveMatch, selectMatchState} from 'data/redux/activeMatch';
 import {useAppSelector} from 'data/redux/hooks';
 import type {SignificantBreak} from 'domain/record/matchReport';
@@ -20,8 +18,9 @@ import {getPlayerNames} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {EarlyEndChoice} from './parts/EarlyEndChoice';
+import {PersonalBestCard} from './parts/PersonalBestCard';
+import {SaveActions} from './parts/SaveActions';
 import {SaveNotices} from './parts/SaveNotices';
-import {styles} from './styles';
 import {
   useMatchSummaryViewModel,
   type MatchSummaryProps,
@@ -30,60 +29,51 @@ import {
 function MatchSummaryContent(props: MatchSummaryProps) {
   const {t} = useTranslation();
   const viewModel = useMatchSummaryViewModel(props);
-  const {summary, report} = viewModel;
+  const {summary, report, personalBest} = viewModel;
   const {venueId, venueName} = summary;
+  const names = getPlayerNames(summary);
 
-  const renderNotableButton = (matchBreak: SignificantBreak) => (
-    <IconButton
-      role="checkbox"
-      aria-checked={matchBreak.notable}
-      icon={matchBreak.notable ? 'star' : 'star-outline'}
-      color={matchBreak.notable ? 'gold' : 'textSecondary'}
-      label={t('record.breaks.markNotable', {
-        name: getPlayerNames(summary)[matchBreak.player],
-        points: matchBreak.points,
-      })}
-      onPress={() => viewModel.toggleNotable(matchBreak)}
+  const renderNotableToggle = (matchBreak: SignificantBreak) => (
+    <NotableToggle
+      testID={`summary-notable-${matchBreak.frameNumber}-${matchBreak.shotIndex}`}
+      playerName={names[matchBreak.player]}
+      points={matchBreak.points}
+      isNotable={matchBreak.notable}
+      onToggle={() => viewModel.toggleNotable(matchBreak)}
     />
   );
 
+  const headerActions = (
+    <>
+      <IconButton
+        testID="undo-match-end"
+        icon="undo"
+        label={t('scoreboard.undo')}
+        onPress={viewModel.undoMatchEnd}
+      />
+      <ShareMatchButton match={summary} report={report} />
+    </>
+  );
+
   return (
-    <Screen
+    <MatchReportScreen
       testID="match-summary"
       header={
-        <Header
-          title={t('record.summary.title')}
-          actions={
-            <>
-              <IconButton
-                testID="undo-match-end"
-                icon="undo"
-                label={t('record.summary.undo')}
-                onPress={viewModel.undoMatchEnd}
-              />
-              <ShareMatchButton match={summary} report={report} />
-            </>
-          }
-        />
+        <Header title={t('record.summary.title')} actions={headerActions} />
       }
       footer={
-        <View style={styles.actions}>
-          <Button
-            testID="discard-match"
-            label={t('common.discard')}
-            onPress={viewModel.discardResult}
-            style={styles.discard}
-          />
-          <Button
-            testID="save-match"
-            variant="primary"
-            label={t('record.summary.save')}
-            onPress={viewModel.saveResult}
-            style={styles.save}
-          />
-        </View>
-      }>
+        <SaveActions
+          onSave={viewModel.saveResult}
+          onDiscard={viewModel.discardResult}
+        />
+      }
+      names={names}
+      breaks={viewModel.listedBreaks}
+      getBreakRowProps={matchBreak => ({
+        action: renderNotableToggle(matchBreak),
+      })}>
       <MatchResultCard match={summary} />
+      {personalBest !== null && <PersonalBestCard points={personalBest} />}
       {viewModel.hasEndedEarly && (
         <EarlyEndChoice
           status={summary.status}
@@ -96,12 +86,7 @@ function MatchSummaryContent(props: MatchSummaryProps) {
       )}
       <FrameTable match={summary} breaks={report.breaks} />
       <MatchStatistics match={summary} statistics={report.statistics} />
-      <MatchBreakList
-        match={summary}
-        breaks={report.breaks}
-        getRowProps={matchBreak => ({action: renderNotableButton(matchBreak)})}
-      />
-    </Screen>
+    </MatchReportScreen>
   );
 }
 

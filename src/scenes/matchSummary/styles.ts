@@ -4,5 +4,11 @@ import {radii, spacing} from 'theme';
 export const styles = StyleSheet.create({
   actions: {flexDirection: 'row', gap: spacing.sm},
   discard: {paddingHorizontal: 22, borderRadius: radii.lg},
-  save: {flex: 1},
+  flexible: {flex: 1},
+  personalBest: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
 });

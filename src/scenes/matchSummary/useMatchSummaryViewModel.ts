@@ -1,16 +1,26 @@
-import {useMemo, useRef, useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useConfirm} from 'components/ConfirmDialog';
 import {
   clearActiveMatch,
   toggleNotableBreak,
   undoShot,
 } from 'data/redux/activeMatch';
-import {useAppDispatch} from 'data/redux/hooks';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {saveMatch} from 'data/redux/record';
-import {createMatchReport, type MatchReport} from 'domain/record/matchReport';
+import {selectPersonalBest} from 'data/redux/statistics';
+import {
+  createMatchReport,
+  type MatchReport,
+  type SignificantBreak,
+} from 'domain/record/matchReport';
 import {createMatchSummary, createSavedMatch} from 'domain/record/savedMatch';
 import type {ActiveMatch, MatchStatus, MatchSummary} from 'domain/record/types';
-import type {MatchState, NotableMark} from 'domain/scoring';
+import {
+  findMatchPersonalBest,
+  isBreakNotable,
+  type MatchState,
+  type NotableMark,
+} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {useRecordEdit} from 'scenes/record/useRecordEdit';
@@ -24,6 +34,9 @@ export interface MatchSummaryProps {
 interface MatchSummaryViewModel {
   summary: MatchSummary;
   report: MatchReport;
+  /** The significant breaks at opening, so that removing a star removes no row. */
+  listedBreaks: SignificantBreak[];
+  personalBest: number | null;
   hasEndedEarly: boolean;
   setEarlyEndStatus: (status: MatchStatus) => void;
   toggleNotable: (mark: NotableMark) => void;
@@ -41,8 +54,7 @@ export function useMatchSummaryViewModel({
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const editRecord = useRecordEdit();
-  // A ref, because a second tap can arrive before the next render.
-  const hasSaved = useRef(false);
+  const savedBest = useAppSelector(selectPersonalBest);
 
   const hasEndedEarly = matchState.winner === null;
   const hasCompletedFrame = matchState.frames.some(
@@ -53,8 +65,15 @@ export function useMatchSummaryViewModel({
   );
   const status = hasEndedEarly ? earlyEndStatus : 'finished';
   const report = useMemo(() => createMatchReport(match), [match]);
+  const [breaksAtOpening] = useState(report.breaks);
+
+  // Undo and Save leave the screen, but a second tap can arrive before it unmounts.
+  const hasLeftScreen = () => !navigation.isFocused();
 
   function undoMatchEnd() {
+    if (hasLeftScreen()) {
+      return;
+    }
     // Ending early records no shot, so undoing it must not remove one.
     if (!hasEndedEarly) {
       dispatch(undoShot());
@@ -63,10 +82,9 @@ export function useMatchSummaryViewModel({
   }
 
   async function saveResult() {
-    if (hasSaved.current) {
+    if (hasLeftScreen()) {
       return;
     }
-    hasSaved.current = true;
     const savedMatch = createSavedMatch(
       match,
       status,
@@ -92,6 +110,11 @@ export function useMatchSummaryViewModel({
   return {
     summary: createMatchSummary(match, report, status),
     report,
+    listedBreaks: breaksAtOpening.map(matchBreak => ({
+      ...matchBreak,
+      notable: isBreakNotable(match.notableMarks, matchBreak),
+    })),
+    personalBest: findMatchPersonalBest(report.breaks, savedBest),
     hasEndedEarly,
     setEarlyEndStatus,
     toggleNotable: mark => dispatch(toggleNotableBreak(mark)),

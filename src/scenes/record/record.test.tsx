@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {saveMatch} from 'data/redux/record';
 import {getToday} from 'domain/record/calendar';
 import {formatMonth} from 'i18n/format';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../dev/testing/renderRecord';
-import {
-  pressControls,
-  readFigures,
-} from '../../../dev/testing/renderScoreboard';
+import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {readFigures} from '../../../dev/testing/renderScoreboard';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 
 const fifteenRedWin = buildSavedMatch('1 7 1 7 1 7 1 7 WIN_A | WIN_A', {
@@ -83,6 +82,15 @@ describe('Record', () => {
     expect(screen.getByTestId('frame-win-rate')).toHaveTextContent('60%');
   });
 
+  it('omits the label of a group without breaks', async () => {
+    await renderRecord([buildBreak()]);
+
+    await pressControls('section-breaks');
+
+    expect(await screen.findByText('Top 10')).toBeOnTheScreen();
+    expect(screen.queryByText(/Other breaks/)).not.toBeOnTheScreen();
+  });
+
   it('lists the matches newest first', async () => {
     await renderRecord([fifteenRedWin, sixRedLoss]);
 
@@ -140,10 +148,25 @@ describe('the filter by reds', () => {
     await renderRecord([sixRedLoss]);
     await pressControls('filter-reds-6', 'add-break');
 
-    fireEvent.changeText(screen.getByTestId('break-points'), '72');
+    await fillField('break-points', '72');
     await pressControls('save-break');
 
     expect(await screen.findByTestId('highest-break')).toHaveTextContent('72');
+  });
+
+  it('does not hide a match that is saved while it is set', async () => {
+    const app = await renderRecord([sixRedLoss]);
+    await pressControls('filter-reds-6');
+
+    await app.dispatch(saveMatch(fifteenRedWin));
+
+    expect(screen.getAllByTestId('match-row')).toHaveLength(2);
+  });
+
+  it('is not offered without a match', async () => {
+    await renderRecord([buildBreak()]);
+
+    expect(screen.queryByTestId('filter-reds-6')).not.toBeOnTheScreen();
   });
 
   it('can be cleared when it matches nothing', async () => {

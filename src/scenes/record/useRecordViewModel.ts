@@ -24,6 +24,8 @@ export interface RecordViewModel {
   isEmpty: boolean;
   /** Whether an empty record may still be filled by a download. */
   isLoading: boolean;
+  /** Without a match, nothing has a number of reds to filter by. */
+  hasMatches: boolean;
   section: RecordSection;
   setSection: (section: RecordSection) => void;
   redsFilter: RedsStart | null;
@@ -36,13 +38,29 @@ export interface RecordViewModel {
   addBreak: () => void;
 }
 
+/** Resets when `entryCount` grows, because the filter could hide the new entry. */
+function useRedsFilter(entryCount: number) {
+  const [redsFilter, setRedsFilter] = useState<RedsStart | null>(null);
+  const [previousEntryCount, setPreviousEntryCount] = useState(entryCount);
+  if (entryCount !== previousEntryCount) {
+    setPreviousEntryCount(entryCount);
+    if (entryCount > previousEntryCount) {
+      setRedsFilter(null);
+    }
+  }
+  return {redsFilter, setRedsFilter};
+}
+
 export function useRecordViewModel(): RecordViewModel {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const [section, setSection] = useState<RecordSection>('overview');
-  const [redsFilter, setRedsFilter] = useState<RedsStart | null>(null);
+  const record = useAppSelector(selectPlayerRecord);
+  const {redsFilter, setRedsFilter} = useRedsFilter(
+    record.matches.length + record.breaks.length,
+  );
   const {isRefreshing, refresh} = usePullToRefresh(() => dispatch(syncNow()));
-  const isEmpty = isRecordEmpty(useAppSelector(selectPlayerRecord));
+  const isEmpty = isRecordEmpty(record);
   const isDownloading = useAppSelector(
     state => selectSyncStatus(state).phase === 'downloading',
   );
@@ -54,15 +72,10 @@ export function useRecordViewModel(): RecordViewModel {
   );
   const canRefresh = useAppSelector(selectSessionStatus) === 'signedIn';
 
-  function addBreak() {
-    // Any filter would hide the new break, which has no number of reds.
-    setRedsFilter(null);
-    navigation.navigate('BreakForm');
-  }
-
   return {
     isEmpty,
     isLoading: isEmpty && isDownloading && !isRefreshing,
+    hasMatches: record.matches.length > 0,
     section,
     setSection,
     redsFilter,
@@ -72,6 +85,6 @@ export function useRecordViewModel(): RecordViewModel {
     canRefresh,
     isRefreshing,
     refreshRecord: refresh,
-    addBreak,
+    addBreak: () => navigation.navigate('BreakForm'),
   };
 }

@@ -2,8 +2,8 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {selectActiveMatch} from 'data/redux/activeMatch';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {renderApp, type RenderedApp} from '../../../dev/testing/renderApp';
+import {pressControls} from '../../../dev/testing/interactions';
 import {
-  pressControls,
   pressShots,
   readFigures,
   readScores,

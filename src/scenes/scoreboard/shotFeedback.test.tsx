@@ -2,8 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {saveBreak} from 'data/redux/record';
 import {updateSettings} from 'data/redux/settings';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
+import {pressControls} from '../../../dev/testing/interactions';
 import {
-  pressControls,
   pressShots,
   readScores,
   renderScoreboard,
@@ -49,6 +49,14 @@ test('each shot triggers one haptic', async () => {
   expect(services.haptics.effects).toEqual(['impact', 'warning', 'impact']);
 });
 
+test("a foul's follow-up does not repeat the haptic of a personal best", async () => {
+  const {services} = await renderScoreboard('1 7 1 7 1 7');
+
+  await pressShots('F4 REMOVE_RED');
+
+  expect(services.haptics.effects).toEqual(['success', 'impact']);
+});
+
 test('the screen stays awake until the scoreboard is left', async () => {
   const {services} = await renderScoreboard();
   expect(services.keepAwake.isActive).toBe(true);
@@ -65,7 +73,7 @@ describe('a break of 16 against a personal best of 12', () => {
   });
 
   test('is celebrated when it ends', async () => {
-    expect(screen.queryByTestId('personal-best')).toBeNull();
+    expect(screen.queryByTestId('personal-best')).not.toBeOnTheScreen();
 
     await pressShots('-');
 

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {
+  recordShot,
   selectActiveMatch,
   selectMatchBreaks,
   selectMatchState,
@@ -8,7 +9,12 @@ import {selectSettings} from 'data/redux/settings';
 import {selectPersonalBest} from 'data/redux/statistics';
 import type {AppThunk} from 'data/redux/store';
 import {formatShotCall} from 'domain/calls';
-import {findNewPersonalBest, getPlayerNames, type Shot} from 'domain/scoring';
+import {
+  findNewPersonalBest,
+  getPlayerNames,
+  type MatchState,
+  type Shot,
+} from 'domain/scoring';
 import type {Language} from 'i18n';
 
 export const selectNewPersonalBest = createSelector(
@@ -18,17 +24,26 @@ export const selectNewPersonalBest = createSelector(
     findNewPersonalBest(matchState.currentFrame, matchBreaks, savedBest),
 );
 
-/** Triggers the haptic and the referee's call for `shot`, which was just recorded. */
-export function announceShot(shot: Shot, language: Language): AppThunk {
-  return (_dispatch, getState, {services}) => {
+/**
+ * Records `shot` with its haptic and the referee's call. Returns the resulting
+ * state, or null if `shot` is illegal.
+ */
+export function recordShotWithFeedback(
+  shot: Shot,
+  language: Language,
+): AppThunk<MatchState | null> {
+  return (dispatch, getState, {services}) => {
+    const personalBestBefore = selectNewPersonalBest(getState());
+    const matchState = dispatch(recordShot(shot));
     const state = getState();
     const match = selectActiveMatch(state);
-    const matchState = selectMatchState(state);
     if (!match || !matchState) {
-      return;
+      return null;
     }
 
-    if (matchState.currentFrame.winner || selectNewPersonalBest(state)) {
+    const setsPersonalBest =
+      personalBestBefore === null && selectNewPersonalBest(state) !== null;
+    if (matchState.currentFrame.winner || setsPersonalBest) {
       services.haptics.trigger('success');
     } else {
       services.haptics.trigger(shot.kind === 'foul' ? 'warning' : 'impact');
@@ -44,5 +59,6 @@ export function announceShot(shot: Shot, language: Language): AppThunk {
         rate: selectSettings(state).speechRate,
       });
     }
+    return matchState;
   };
 }

@@ -6,7 +6,6 @@ import {
   type MarkableBreak,
 } from 'components/NotableToggle/useMarkableBreak';
 import {
-  recordShot,
   selectCanUndo,
   setVoiceEnabled,
   startNextFrame,
@@ -27,10 +26,10 @@ import {
 import {useTranslation} from 'i18n';
 import {formatShotLabel} from 'i18n/shotLabel';
 import {useServices} from 'services/context';
-import {announceShot, selectNewPersonalBest} from './shotFeedback';
+import {recordShotWithFeedback, selectNewPersonalBest} from './shotFeedback';
 
 /** The kinds of shot that a sheet collects details for. */
-export type SheetKind = 'editTable' | 'enteredBreak' | 'endFrame';
+type SheetKind = 'editTable' | 'enteredBreak' | 'endFrame';
 
 interface ShotControlProps {
   'aria-label': string;
@@ -49,8 +48,8 @@ export interface ScoreboardViewModel {
   breakBallCounts: BallCounts | null;
   newPersonalBest: number | null;
   canUndo: boolean;
-  openSheet: SheetKind | null;
-  setOpenSheet(kind: SheetKind | null): void;
+  visibleSheet: SheetKind | null;
+  setVisibleSheet(kind: SheetKind | null): void;
   getShotControlProps(shot: Shot): ShotControlProps;
   playShot(shot: Shot): void;
   undoLastShot(): void;
@@ -86,7 +85,7 @@ export function useScoreboardViewModel(
   const confirm = useConfirm();
   const canUndo = useAppSelector(selectCanUndo);
   const newPersonalBest = useAppSelector(selectNewPersonalBest);
-  const [openSheet, setOpenSheet] = useState<SheetKind | null>(null);
+  const [visibleSheet, setVisibleSheet] = useState<SheetKind | null>(null);
   useKeepAwakeWhileFocused();
 
   const frame = matchState.currentFrame;
@@ -98,12 +97,8 @@ export function useScoreboardViewModel(
   }
 
   function playShot(shot: Shot) {
-    const stateAfterShot = dispatch(recordShot(shot));
-    if (!stateAfterShot) {
-      return;
-    }
-    dispatch(announceShot(shot, language));
-    if (stateAfterShot.winner) {
+    const stateAfterShot = dispatch(recordShotWithFeedback(shot, language));
+    if (stateAfterShot?.winner) {
       openSummary();
     }
   }
@@ -130,8 +125,8 @@ export function useScoreboardViewModel(
       latestBreak && !latestBreak.isFinished ? latestBreak.ballCounts : null,
     newPersonalBest,
     canUndo,
-    openSheet,
-    setOpenSheet,
+    visibleSheet,
+    setVisibleSheet,
     getShotControlProps: shot => ({
       'aria-label': formatShotLabel(shot, t),
       disabled: !isShotLegal(match, frame, shot),

@@ -1,6 +1,6 @@
 import {configureStore} from '@reduxjs/toolkit';
 import fc from 'fast-check';
-import type {AppDispatch} from 'data/redux/store';
+import type {AppDispatch, AppThunk} from 'data/redux/store';
 import type {ActiveMatch} from 'domain/record/types';
 import {createHeadlessServices} from '../../../../dev/testing/fakeServices/headless';
 import {
@@ -10,7 +10,13 @@ import {
 import {buildActiveMatch} from '../../../../dev/testing/shotNotation';
 import {selectActiveMatch, selectMatchState} from './selectors';
 import {activeMatchReducer} from './slice';
-import {correctShot, recordShot, startNextFrame, undoShot} from './thunks';
+import {
+  correctShot,
+  recordShot,
+  startNextFrame,
+  toggleNotableBreak,
+  undoShot,
+} from './thunks';
 
 function createMatchStore(match: ActiveMatch) {
   const store = configureStore({
@@ -88,4 +94,43 @@ test('a shot in frame 35 replays only frame 35', () => {
     frame => !framesBefore.has(frame),
   );
   expect(replayedFrames).toMatchObject([{number: 35}]);
+});
+
+describe('updatedAt', () => {
+  const updatedAt = '2025-03-14T12:00:00.000Z';
+
+  test('a shot sets it to the current time', () => {
+    const {dispatch, getMatch} = createMatchStore(
+      buildActiveMatch('', {updatedAt}),
+    );
+    const timeBeforeShot = Date.now();
+
+    dispatch(recordShot({kind: 'endTurn'}));
+
+    expect(Date.parse(getMatch()?.updatedAt ?? '')).toBeGreaterThanOrEqual(
+      timeBeforeShot,
+    );
+  });
+
+  test.each<[string, AppThunk<unknown>]>([
+    ['a notable mark', toggleNotableBreak({frameNumber: 1, shotIndex: 0})],
+    [
+      'a correction',
+      correctShot({
+        frameNumber: 1,
+        shotIndex: 1,
+        replacement: {kind: 'pot', value: 6},
+      }),
+    ],
+    ['Next frame', startNextFrame()],
+    ['Undo', undoShot()],
+  ])('%s on a later day adds only 1 ms', (_title, edit) => {
+    const {dispatch, getMatch} = createMatchStore(
+      buildActiveMatch('1 7 WIN_A', {updatedAt}),
+    );
+
+    dispatch(edit);
+
+    expect(getMatch()?.updatedAt).toBe('2025-03-14T12:00:00.001Z');
+  });
 });

@@ -1,4 +1,6 @@
+import dayjs from 'dayjs';
 import type {AppThunk} from 'data/redux/store';
+import {getNextUpdatedAt} from 'data/sync/timestamps';
 import type {ActiveMatch, MatchHeader} from 'domain/record/types';
 import {
   applyCorrection,
@@ -23,8 +25,13 @@ import {
 export type NewMatch = Omit<MatchHeader, 'id' | 'startedAt'> &
   Pick<ActiveMatch, 'voiceEnabled'>;
 
-function createChangeAction(changes: ActiveMatchChanges) {
-  return changeActiveMatch({...changes, updatedAt: new Date().toISOString()});
+/**
+ * Stores an edit that is not a shot. Adding only 1 ms to `updatedAt` makes a new
+ * version for the backup, and keeps the time at which play ended.
+ */
+function createEditAction(match: ActiveMatch, changes: ActiveMatchChanges) {
+  const updatedAt = dayjs(match.updatedAt).add(1, 'millisecond').toISOString();
+  return changeActiveMatch({...changes, updatedAt});
 }
 
 /** Replaces any match in progress, so the caller asks the user first. */
@@ -59,7 +66,8 @@ export function recordShot(shot: Shot): AppThunk<MatchState | null> {
     const frameShots = match.frameShots.map((shots, index) =>
       index + 1 === frame.number ? [...shots, shot] : shots,
     );
-    dispatch(createChangeAction({frameShots}));
+    const updatedAt = getNextUpdatedAt(match.updatedAt);
+    dispatch(changeActiveMatch({frameShots, updatedAt}));
     return selectMatchState(getState());
   };
 }
@@ -70,7 +78,7 @@ export function undoShot(): AppThunk {
     const match = selectActiveMatch(getState());
     if (match && selectCanUndo(getState())) {
       services.speech.stop();
-      dispatch(createChangeAction(removeLastShot(match)));
+      dispatch(createEditAction(match, removeLastShot(match)));
     }
   };
 }
@@ -80,7 +88,9 @@ export function startNextFrame(): AppThunk {
     const match = selectActiveMatch(getState());
     const matchState = selectMatchState(getState());
     if (match && matchState && canStartNextFrame(matchState)) {
-      dispatch(createChangeAction({frameShots: [...match.frameShots, []]}));
+      dispatch(
+        createEditAction(match, {frameShots: [...match.frameShots, []]}),
+      );
     }
   };
 }
@@ -100,7 +110,7 @@ export function correctShot(
       correction,
     );
     if (frameShots) {
-      dispatch(createChangeAction({frameShots}));
+      dispatch(createEditAction(match, {frameShots}));
     }
     return refusal;
   };
@@ -111,7 +121,7 @@ export function toggleNotableBreak(mark: NotableMark): AppThunk {
     const match = selectActiveMatch(getState());
     if (match) {
       const notableMarks = toggleNotableMark(match.notableMarks, mark);
-      dispatch(createChangeAction({notableMarks}));
+      dispatch(createEditAction(match, {notableMarks}));
     }
   };
 }

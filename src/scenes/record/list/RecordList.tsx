@@ -1,11 +1,8 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItemInfo,
-} from '@shopify/flash-list';
 import {useMemo, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
+import {GroupedList, type GroupedListRef} from 'components/GroupedList';
+import {MatchRow} from 'components/MatchRow';
 import {RefreshControl} from 'components/RefreshControl';
 import {isRecordEmpty} from 'domain/record/statistics';
 import {Overview} from '../overview/Overview';
@@ -19,15 +16,19 @@ import {styles} from '../styles';
 import {BackupSummary} from '../sync/BackupSummary';
 import {SyncNotices} from '../sync/SyncNotices';
 import type {RecordViewModel} from '../useRecordViewModel';
-import {createListItems, type RecordListItem} from './listItems';
-import {RecordListRow} from './RecordListRow';
+import {listRowGroups, type RecordRow} from './rowGroups';
+import {SavedBreakRow} from './SavedBreakRow';
 
 interface RecordListProps {
   viewModel: RecordViewModel;
 }
 
-function renderItem({item, index}: ListRenderItemInfo<RecordListItem>) {
-  return <RecordListRow item={item} index={index} />;
+function renderRow(row: RecordRow) {
+  return row.type === 'match' ? (
+    <MatchRow match={row.match} />
+  ) : (
+    <SavedBreakRow savedBreak={row.savedBreak} />
+  );
 }
 
 /** The content of a section that has no rows. */
@@ -59,23 +60,18 @@ function StaticContent({viewModel}: RecordListProps) {
 
 export function RecordList({viewModel}: RecordListProps): ReactElement {
   const {section, filteredRecord, statistics} = viewModel;
-  const listRef = useRef<FlashListRef<RecordListItem>>(null);
+  const listRef = useRef<GroupedListRef<RecordRow>>(null);
   useScrollToTop(listRef);
-  const items = useMemo(
-    () => createListItems(section, filteredRecord, statistics.topBreaks),
+  const groups = useMemo(
+    () => listRowGroups(section, filteredRecord, statistics.topBreaks),
     [section, filteredRecord, statistics],
   );
   return (
-    <FlashList
+    <GroupedList
       ref={listRef}
       testID="record-list"
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
-      // A newly saved match must appear at the top, not above the visible rows.
-      maintainVisibleContentPosition={{disabled: true}}
-      contentContainerStyle={styles.listContent}
+      groups={groups}
+      renderRow={renderRow}
       refreshControl={
         viewModel.canRefresh ? (
           <RefreshControl
@@ -86,10 +82,12 @@ export function RecordList({viewModel}: RecordListProps): ReactElement {
       }
       ListHeaderComponent={
         <View style={styles.notices}>
-          <RedsFilter
-            value={viewModel.redsFilter}
-            onChange={viewModel.setRedsFilter}
-          />
+          {viewModel.hasMatches && (
+            <RedsFilter
+              value={viewModel.redsFilter}
+              onChange={viewModel.setRedsFilter}
+            />
+          )}
           <SyncNotices />
         </View>
       }

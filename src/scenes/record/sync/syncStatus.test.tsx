@@ -5,7 +5,7 @@ import {syncNow} from 'data/sync';
 import {createFakeServices} from '../../../../dev/testing/fakeServices';
 import {buildBreak} from '../../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../../dev/testing/renderRecord';
-import {pressControls} from '../../../../dev/testing/renderScoreboard';
+import {pressControls} from '../../../../dev/testing/interactions';
 import {setUpFakeApi} from '../../../../dev/testing/setUpFakeApi';
 
 const UPLOAD_ROUTE = 'PUT /sync/breaks';
@@ -78,7 +78,7 @@ describe("Record's sync status", () => {
     act(() => app.services.network.setOnline(true));
 
     expect(
-      await screen.findByRole('progressbar', {name: 'Backing up 0 of 20…'}),
+      await screen.findByLabelText('Backing up 0 of 20…'),
     ).toBeOnTheScreen();
   });
 

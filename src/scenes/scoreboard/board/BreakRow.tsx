@@ -8,11 +8,15 @@ import {
   NotableToggle,
 } from 'components/NotableToggle';
 import {Text} from 'components/Text';
+import {countCodePoints} from 'domain/text';
 import {useTranslation} from 'i18n';
 import {colors, radii} from 'theme';
 import {ROW_HEIGHTS} from '../layout';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {FittedText} from './FittedText';
+
+/** With a longer name, the mark button's label needs smaller type. */
+const MAX_FULL_SIZE_NAME_LENGTH = 14;
 
 /** The break in progress with its balls, or the offer to mark the last break. */
 export function BreakRow({
@@ -48,7 +52,12 @@ export function BreakRow({
           {...latestBreak}>
           <NotableStar isNotable={latestBreak.isNotable} color="gold" />
           <FittedText
-            variant="bodyStrong"
+            variant={
+              countCodePoints(latestBreak.playerName) >
+              MAX_FULL_SIZE_NAME_LENGTH
+                ? 'captionStrong'
+                : 'bodyStrong'
+            }
             color="gold"
             numberOfLines={2}
             style={styles.markLabel}>
@@ -84,5 +93,5 @@ const styles = StyleSheet.create({
     borderColor: colors.controlBorder,
     backgroundColor: colors.raised,
   },
-  markLabel: {flexShrink: 1, lineHeight: 18},
+  markLabel: {flexShrink: 1},
 });

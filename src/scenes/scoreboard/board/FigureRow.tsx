@@ -81,7 +81,7 @@ function RemainingCell({viewModel}: ViewModelProps) {
       aria-label={description.filter(Boolean).join(', ')}
       disabled={frame.phase !== 'playing'}
       disabledStyle={null}
-      onPress={() => viewModel.setOpenSheet('editTable')}
+      onPress={() => viewModel.setVisibleSheet('editTable')}
       style={[styles.cell, styles.remainingCell]}>
       <Figure
         testID="points-remaining"

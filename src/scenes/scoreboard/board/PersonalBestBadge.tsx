@@ -7,6 +7,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/Text/useAnnouncement';
 import {useTranslation} from 'i18n';
 import {colors, radii, shadows, spacing} from 'theme';
 
@@ -16,6 +17,8 @@ const SPRING = {duration: 450, dampingRatio: 0.45};
 /** Springs into the owner's panel, where it covers no control. */
 export function PersonalBestBadge({points}: {points: number}): ReactElement {
   const {t} = useTranslation();
+  const label = t('scoreboard.panel.personalBest');
+  useAnnouncement(`${label} ${points}`);
   const scale = useSharedValue(INITIAL_SCALE);
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{scale: scale.get()}],
@@ -36,7 +39,7 @@ export function PersonalBestBadge({points}: {points: number}): ReactElement {
         color="textOnLight"
         allowFontScaling={false}
         style={styles.label}>
-        {t('scoreboard.panel.personalBest')}
+        {label}
       </Text>
       <Text variant="rowTitle" color="textOnLight" allowFontScaling={false}>
         {points}

@@ -8,6 +8,7 @@ import {useTranslation} from 'i18n';
 import {radii, spacing} from 'theme';
 import {FittedText} from './FittedText';
 import {PersonalBestBadge} from './PersonalBestBadge';
+import {PlayerName} from './PlayerName';
 import type {BoardProps} from './types';
 
 /** Reserved for the lines that come and go, so that the score stays in place. */
@@ -22,9 +23,9 @@ export function PlayerPanel({
   const {frame, matchState, names} = viewModel;
   const isAtTable = frame.phase === 'playing' && frame.striker === player;
   const personalBest = player === 'owner' ? viewModel.newPersonalBest : null;
-  const isCelebrated = frame.winner === player || personalBest !== null;
-  const seatedVariant = isCelebrated ? 'gold' : 'plain';
-  const color = isAtTable || isCelebrated ? 'text' : 'textMuted';
+  const isHighlighted = frame.winner === player || personalBest !== null;
+  const inactiveVariant = isHighlighted ? 'gold' : 'plain';
+  const color = isAtTable || isHighlighted ? 'text' : 'textMuted';
   const lineCount = layout.variant === 'landscape' ? 2 : 1;
   const slotSize = {height: lineCount * SLOT_LINE_HEIGHT};
   const snookers = getSnookersNeeded(frame);
@@ -33,7 +34,7 @@ export function PlayerPanel({
     <Card
       accessible
       testID={`panel-${player}`}
-      variant={isAtTable ? 'active' : seatedVariant}
+      variant={isAtTable ? 'active' : inactiveVariant}
       borderRadius={radii.lg}
       style={styles.panel}>
       <View style={[styles.badgeSlot, slotSize]}>
@@ -43,13 +44,7 @@ export function PlayerPanel({
           isAtTable && <Badge label={t('scoreboard.panel.atTable')} />
         )}
       </View>
-      <FittedText
-        variant="heading"
-        color={color}
-        align="center"
-        style={styles.name}>
-        {names[player]}
-      </FittedText>
+      <PlayerName player={player} names={names} color={color} layout={layout} />
       <Text
         testID={`score-${player}`}
         variant={layout.scoreVariant}
@@ -93,7 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  name: {paddingHorizontal: spacing.sm, marginTop: 2},
   // Digits have no descenders, so the line's own spacing is surplus.
   score: {marginVertical: -spacing.xs},
   frames: {

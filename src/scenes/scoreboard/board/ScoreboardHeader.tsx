@@ -27,13 +27,13 @@ function listMenuActions(
       id: 'enter-break',
       title: t('scoreboard.shots.enteredBreak'),
       disabled: phase !== 'playing',
-      onPress: () => viewModel.setOpenSheet('enteredBreak'),
+      onPress: () => viewModel.setVisibleSheet('enteredBreak'),
     },
     {
       id: 'end-frame',
       title: t('scoreboard.shots.endFrame'),
       disabled: phase === 'finished',
-      onPress: () => viewModel.setOpenSheet('endFrame'),
+      onPress: () => viewModel.setVisibleSheet('endFrame'),
     },
     {
       id: 'rerack',
@@ -56,6 +56,7 @@ export function ScoreboardHeader({
 }: PropsWithChildren<ViewModelProps>): ReactElement {
   const {t} = useTranslation();
   const {match, frame} = viewModel;
+  const bestOf = t('common.bestOf', {count: match.bestOf});
   const actions = (
     <>
       <IconButton
@@ -79,10 +80,7 @@ export function ScoreboardHeader({
       {children ?? (
         <FittedText role="heading" variant="heading" align="center">
           {t('common.frameNumber', {number: frame.number})}
-          <Text
-            style={
-              styles.bestOf
-            }>{` · ${t('common.bestOf', {count: match.bestOf})}`}</Text>
+          <Text style={styles.bestOf}>{` · ${bestOf}`}</Text>
         </FittedText>
       )}
     </Header>

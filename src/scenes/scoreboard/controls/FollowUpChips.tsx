@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   denseChip: {minWidth: 47, paddingHorizontal: 0},
-  label: {lineHeight: 15, letterSpacing: 0},
+  label: {letterSpacing: 0},
 });

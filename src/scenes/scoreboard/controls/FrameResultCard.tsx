@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
-import {formatScore, listBreaks} from 'domain/scoring';
+import {formatScore, listBreaks, type Player} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {colors, radii} from 'theme';
@@ -14,14 +14,17 @@ import {cardStyles} from './cardStyles';
 
 export function FrameResultCard({
   viewModel,
-}: ViewModelProps): ReactElement | null {
+  winner,
+}: ViewModelProps & {winner: Player}): ReactElement {
   const {t} = useTranslation();
   const {frame, names, matchState} = viewModel;
-  if (!frame.winner) {
-    return null;
-  }
   const {framesWon} = matchState;
   const isMatchDecided = matchState.winner !== null;
+  const headline = t(
+    isMatchDecided ? 'scoreboard.result.match' : 'scoreboard.result.frame',
+    {name: names[winner]},
+  );
+  useAnnouncement(headline);
   const highestBreak = Math.max(
     0,
     ...listBreaks(frame).map(({points}) => points),
@@ -50,12 +53,7 @@ export function FrameResultCard({
         </View>
         <View style={cardStyles.flexible}>
           <FittedText variant="heading" color="gold" numberOfLines={2}>
-            {t(
-              isMatchDecided
-                ? 'scoreboard.result.match'
-                : 'scoreboard.result.frame',
-              {name: names[frame.winner]},
-            )}
+            {headline}
           </FittedText>
           <FittedText color="textMuted">
             {joinDetails([

@@ -6,12 +6,13 @@ import {RespotCard} from './RespotCard';
 
 /** The balls while the frame is in play, and otherwise the next decision. */
 export function TableArea({viewModel, layout}: BoardProps): ReactElement {
-  switch (viewModel.frame.phase) {
-    case 'playing':
-      return <BallPad viewModel={viewModel} ballSize={layout.ballSize} />;
-    case 'respot':
-      return <RespotCard viewModel={viewModel} />;
-    case 'finished':
-      return <FrameResultCard viewModel={viewModel} />;
+  const {winner, phase} = viewModel.frame;
+  if (winner) {
+    return <FrameResultCard viewModel={viewModel} winner={winner} />;
   }
+  return phase === 'respot' ? (
+    <RespotCard viewModel={viewModel} />
+  ) : (
+    <BallPad viewModel={viewModel} ballSize={layout.ballSize} />
+  );
 }

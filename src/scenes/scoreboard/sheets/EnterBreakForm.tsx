@@ -4,7 +4,11 @@ import {useController, useForm} from 'react-hook-form';
 import {Button} from 'components/Button';
 import {FormTextField} from 'components/FormTextField';
 import {Text} from 'components/Text';
-import {COLOURS, createTable, listPossibleBreakPoints} from 'domain/scoring';
+import {
+  createTable,
+  listColoursLeft,
+  listPossibleBreakPoints,
+} from 'domain/scoring';
 import {useTranslation, type Translate} from 'i18n';
 import {createEnteredBreakSchema} from './schemas';
 import {TableFields} from './TableFields';
@@ -17,6 +21,9 @@ function formatPossiblePoints(totals: number[], t: Translate): string {
   }
   const min = totals[0];
   const max = totals[totals.length - 1];
+  if (totals.length === 2) {
+    return t('scoreboard.enterBreak.twoTotals', {min, max});
+  }
   const range = min === max ? `${min}` : `${min}–${max}`;
   const skipped = Array.from(
     {length: max - min},
@@ -74,7 +81,7 @@ export function EnterBreakForm({
       <TableFields
         table={tableField.value}
         maxReds={frame.redsLeft}
-        colourOptions={[...COLOURS, null]}
+        colourOptions={[...listColoursLeft(frame), null]}
         onChange={tableField.onChange}
       />
       <FormTextField

@@ -26,7 +26,7 @@ function SheetContent({
   function submitShot(shot: Shot) {
     if (!isSubmitted.current) {
       isSubmitted.current = true;
-      viewModel.setOpenSheet(null);
+      viewModel.setVisibleSheet(null);
       viewModel.playShot(shot);
     }
   }
@@ -50,8 +50,8 @@ export function ScoreboardSheets({viewModel}: ViewModelProps): ReactElement {
           key={kind}
           testID={testID}
           title={t(`scoreboard.shots.${kind}`)}
-          visible={viewModel.openSheet === kind}
-          onClose={() => viewModel.setOpenSheet(null)}>
+          visible={viewModel.visibleSheet === kind}
+          onClose={() => viewModel.setVisibleSheet(null)}>
           <SheetContent viewModel={viewModel} Form={Form} />
         </Sheet>
       ))}

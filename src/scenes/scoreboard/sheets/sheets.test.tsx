@@ -1,8 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {selectActiveMatch} from 'data/redux/activeMatch';
-import {YELLOW_ON} from '../../../../dev/testing/frameFixtures';
+import {doublePress} from '../../../../dev/testing/doublePress';
+import {BLUE_ON, YELLOW_ON} from '../../../../dev/testing/frameFixtures';
+import {fillField, pressControls} from '../../../../dev/testing/interactions';
 import {
-  pressControls,
   readFigures,
   readScores,
   renderScoreboard,
@@ -10,13 +11,13 @@ import {
 
 async function submitRemainingFigure(text: string) {
   await pressControls('edit-remaining');
-  fireEvent.changeText(await screen.findByTestId('remaining-override'), text);
+  await fillField('remaining-override', text);
   await pressControls('save-remaining');
 }
 
 async function submitBreak(text: string, tableControls: string[]) {
   await pressControls('scoreboard-menu', 'menu-enter-break', ...tableControls);
-  fireEvent.changeText(await screen.findByTestId('entered-points'), text);
+  await fillField('entered-points', text);
   await pressControls('save-entered-break');
 }
 
@@ -50,20 +51,16 @@ describe('Edit remaining', () => {
 
     await submitRemainingFigure(text);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(
-      'Enter a whole number from 0 to 147.',
-    );
+    expect(
+      screen.getByText('Enter a whole number from 0 to 147.'),
+    ).toBeOnTheScreen();
   });
 
   test('records one edit when submitted twice', async () => {
     const app = await renderScoreboard();
     await pressControls('edit-remaining');
-    const submitButton = await screen.findByTestId('save-remaining');
 
-    await act(async () => {
-      fireEvent.press(submitButton);
-      fireEvent.press(submitButton);
-    });
+    await doublePress('save-remaining');
 
     expect(selectActiveMatch(app.getState())?.frameShots[0]).toHaveLength(1);
   });
@@ -99,8 +96,18 @@ describe('Enter a break', () => {
   });
 
   test.each([
-    ['24 from one red', '24', ONE_RED, /These balls make 1–8, but not 2\./],
-    ['an unchanged table', '8', [], /Take the potted balls off the table/],
+    [
+      '24 from one red',
+      '24',
+      ONE_RED,
+      /isn't possible\. These balls make 1–8, but not 2\./,
+    ],
+    [
+      'an unchanged table',
+      '8',
+      [],
+      /isn't possible\. Take the potted balls off/,
+    ],
     ['missing points', '', ONE_RED, /Enter the points/],
   ])(
     'refuses %s with the reason',
@@ -109,9 +116,30 @@ describe('Enter a break', () => {
 
       await submitBreak(text, tableControls);
 
-      expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
+      expect(screen.getByText(expectedError)).toBeOnTheScreen();
     },
   );
+
+  test('offers no colour that has left the table', async () => {
+    await renderScoreboard(BLUE_ON, {redsStart: 6});
+
+    await pressControls('scoreboard-menu', 'menu-enter-break');
+
+    expect(await screen.findByTestId('table-colour-5')).toBeOnTheScreen();
+    expect(screen.queryByTestId('table-colour-4')).not.toBeOnTheScreen();
+  });
+
+  test('names both totals when only a free ball separates them', async () => {
+    await renderScoreboard(`${BLUE_ON} F5`, {redsStart: 6});
+
+    await pressControls(
+      'scoreboard-menu',
+      'menu-enter-break',
+      'table-colour-7',
+    );
+
+    expect(screen.getByText('These balls make 11 or 16.')).toBeOnTheScreen();
+  });
 
   test('clears the refusal once the table allows the total', async () => {
     await renderScoreboard();
@@ -119,6 +147,6 @@ describe('Enter a break', () => {
 
     await pressControls(...ONE_RED);
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByText(/isn't possible/)).not.toBeOnTheScreen();
   });
 });

@@ -1,15 +1,19 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ListGroup} from 'components/ListGroup';
-import {SectionLabel} from 'components/SectionLabel';
 import {Text} from 'components/Text';
 import {getLargestLeads, listLeads} from 'domain/record/matchReport';
-import {PLAYERS, type Frame, type PerPlayer} from 'domain/scoring';
+import {formatScore, PLAYERS, type Frame, type PerPlayer} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {radii, spacing} from 'theme';
 import {LEAD_COLORS, LeadChart} from './LeadChart';
 
-function FrameLead({frame, names}: {frame: Frame; names: PerPlayer<string>}) {
+interface FrameLeadProps {
+  frame: Frame;
+  names: PerPlayer<string>;
+}
+
+/** A frame's lead chart, with each player's largest lead in words. */
+export function FrameLead({frame, names}: FrameLeadProps): ReactElement {
   const {t} = useTranslation();
   const leads = listLeads(frame);
   const largestLeads = getLargestLeads(leads);
@@ -19,7 +23,7 @@ function FrameLead({frame, names}: {frame: Frame; names: PerPlayer<string>}) {
         <Text variant="rowTitle">
           {t('common.frameNumber', {number: frame.number})}
         </Text>
-        <Text variant="rowTitle">{`${frame.scores.owner}–${frame.scores.opponent}`}</Text>
+        <Text variant="rowTitle">{formatScore(frame.scores)}</Text>
       </View>
       <LeadChart leads={leads} />
       <View style={styles.legend}>
@@ -46,31 +50,6 @@ function FrameLead({frame, names}: {frame: Frame; names: PerPlayer<string>}) {
         ))}
       </View>
     </View>
-  );
-}
-
-interface FrameLeadsProps {
-  frames: Frame[];
-  names: PerPlayer<string>;
-}
-
-export function FrameLeads({
-  frames,
-  names,
-}: FrameLeadsProps): ReactElement | null {
-  const {t} = useTranslation();
-  if (frames.length === 0) {
-    return null;
-  }
-  return (
-    <>
-      <SectionLabel>{t('record.match.leadByFrame')}</SectionLabel>
-      <ListGroup>
-        {frames.map(frame => (
-          <FrameLead key={frame.number} frame={frame} names={names} />
-        ))}
-      </ListGroup>
-    </>
   );
 }
 
