@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
+import {useAnnouncement} from 'components/Text/useAnnouncement';
 import {formatScore, listBreaks, type Player} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {joinDetails} from 'i18n/format';
