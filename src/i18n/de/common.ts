@@ -10,6 +10,7 @@ export const common: typeof english = {
   more: 'Weitere Optionen',
   none: 'Keine',
   retry: 'Erneut versuchen',
+  showMore: 'Mehr anzeigen',
   save: 'Speichern',
   signIn: 'Anmelden',
   loading: 'Wird geladen',

@@ -8,6 +8,7 @@ export const common = {
   more: 'More options',
   none: 'None',
   retry: 'Retry',
+  showMore: 'Show more',
   save: 'Save',
   signIn: 'Sign in',
   loading: 'Loading',
