@@ -114,6 +114,14 @@ describe('on another phone', () => {
     );
   });
 
+  test('resuming keeps the time of the last shot', () => {
+    tablet.dispatch(resumeRemoteMatch(remoteMatch));
+
+    expect(selectActiveMatch(tablet.state)?.updatedAt).toBe(
+      activeMatch.updatedAt,
+    );
+  });
+
   test('resuming replaces the backup of the first phone', async () => {
     tablet.dispatch(resumeRemoteMatch(remoteMatch));
 

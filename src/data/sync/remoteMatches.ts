@@ -8,7 +8,7 @@ import {activeMatchSchema} from 'data/storage/schemas';
 import type {ActiveMatch} from 'domain/record/types';
 import {useMemo} from 'react';
 import {v4 as createUuid} from 'uuid';
-import {getNextUpdatedAt, normalizeTimestamp} from './timestamps';
+import {normalizeTimestamp} from './timestamps';
 
 /** The backup of a match in progress on another of the user's phones. */
 export interface RemoteMatch {
@@ -49,7 +49,7 @@ export function useRemoteMatches(): RemoteMatch[] {
 /** Continues the match under a new ID, since the other phone may still save it. */
 export function resumeRemoteMatch({deviceId, match}: RemoteMatch): AppThunk {
   return dispatch => {
-    const updatedAt = getNextUpdatedAt(match.updatedAt);
+    const updatedAt = normalizeTimestamp(match.updatedAt);
     dispatch(setActiveMatch({...match, id: createUuid(), updatedAt}));
     void dispatch(
       api.endpoints.deleteActiveMatch.initiate({id: deviceId}, {track: false}),
