@@ -11,6 +11,8 @@ const POLL_INTERVAL_MS = 1000;
 declare global {
   interface Window {
     framecallCatcherUrl?: string;
+    /** Simulates a refused notification permission. */
+    framecallDeniesNotifications?: boolean;
     /** Emits a scripted push message, from the console or from a test. */
     framecallEmitPush?: (message: PushMessage) => void;
   }
@@ -54,7 +56,9 @@ export function createPushStandIns(storage: StorageService): {
       onOpen: opens.subscribe,
     },
     notifications: {
-      requestPermission: async () => true,
+      requestPermission: async () => !window.framecallDeniesNotifications,
+      isPermissionDenied: async () =>
+        Boolean(window.framecallDeniesNotifications),
       show: async ({title, body, message}) =>
         showBanner({
           testId: 'notification',

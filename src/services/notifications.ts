@@ -10,7 +10,9 @@ export interface LocalNotification {
 export interface NotificationService {
   /** Resolves to whether the user allows notifications. */
   requestPermission(): Promise<boolean>;
-  /** Replaces a visible notification that has the same `message.id`. */
+  /** Reads the permission without prompting. */
+  isPermissionDenied(): Promise<boolean>;
+  /** Replaces a visible notification with the same `message.type` and `message.fromId`. */
   show(notification: LocalNotification): Promise<void>;
   dismissAll(): Promise<void>;
 }

@@ -121,6 +121,10 @@ export class FakeNotifications implements NotificationService {
     return this.isAllowed;
   }
 
+  async isPermissionDenied(): Promise<boolean> {
+    return !this.isAllowed;
+  }
+
   async show(notification: LocalNotification): Promise<void> {
     this.shown.push(notification);
   }

@@ -1,4 +1,16 @@
-import Mapbox, {type MapState} from '@rnmapbox/maps';
+// Metro defers only named imports. A default import would load the SDK at launch.
+import {
+  Camera,
+  FillLayer,
+  MapView as NativeMapView,
+  MarkerView,
+  PointAnnotation,
+  setAccessToken,
+  setTelemetryEnabled,
+  ShapeSource,
+  StyleURL,
+  type MapState,
+} from '@rnmapbox/maps';
 import {useEffect, useRef, useState, type ComponentType} from 'react';
 import {StyleSheet} from 'react-native';
 import type {MapViewport, MapViewProps} from 'services/components';
@@ -30,14 +42,12 @@ function getCameraStop(viewport: MapViewport) {
 }
 
 function ViewportCamera({viewport}: {viewport: MapViewport}) {
-  const cameraRef = useRef<Mapbox.Camera>(null);
+  const cameraRef = useRef<Camera>(null);
   // Props would not move a panned camera back to an equal viewport.
   useEffect(() => {
     cameraRef.current?.setCamera(getCameraStop(viewport));
   }, [viewport]);
-  return (
-    <Mapbox.Camera ref={cameraRef} defaultSettings={getCameraStop(viewport)} />
-  );
+  return <Camera ref={cameraRef} defaultSettings={getCameraStop(viewport)} />;
 }
 
 function MapboxMap(props: MapViewProps) {
@@ -68,10 +78,10 @@ function MapboxMap(props: MapViewProps) {
   }
 
   return (
-    <Mapbox.MapView
+    <NativeMapView
       accessibilityLabel={props.label}
       style={StyleSheet.absoluteFill}
-      styleURL={Mapbox.StyleURL.Dark}
+      styleURL={StyleURL.Dark}
       // On Android, only a TextureView is clipped to its parent's rounded corners.
       surfaceView={false}
       requestDisallowInterceptTouchEvent
@@ -87,28 +97,28 @@ function MapboxMap(props: MapViewProps) {
       onMapLoadingError={handleLoadingError}>
       <ViewportCamera viewport={viewport} />
       {props.showRadius && (
-        <Mapbox.ShapeSource id="radius" shape={createCirclePolygon(viewport)}>
-          <Mapbox.FillLayer id="radius-fill" style={RADIUS_STYLE} />
-        </Mapbox.ShapeSource>
+        <ShapeSource id="radius" shape={createCirclePolygon(viewport)}>
+          <FillLayer id="radius-fill" style={RADIUS_STYLE} />
+        </ShapeSource>
       )}
       {props.markers?.map(marker => (
-        <Mapbox.MarkerView
+        <MarkerView
           key={marker.id}
           coordinate={toPosition(marker.position)}
           allowOverlap>
           {marker.element}
-        </Mapbox.MarkerView>
+        </MarkerView>
       ))}
       {editableMarker?.position && (
-        <Mapbox.PointAnnotation
+        <PointAnnotation
           id="editable-marker"
           coordinate={toPosition(editableMarker.position)}
           draggable
           onDragEnd={moveMarker}>
           {editableMarker.element}
-        </Mapbox.PointAnnotation>
+        </PointAnnotation>
       )}
-    </Mapbox.MapView>
+    </NativeMapView>
   );
 }
 
@@ -119,8 +129,8 @@ async function initialiseMapbox(
   if (!accessToken) {
     throw new Error('MAPBOX_ACCESS_TOKEN is not set.');
   }
-  await Mapbox.setAccessToken(accessToken);
-  Mapbox.setTelemetryEnabled(false);
+  await setAccessToken(accessToken);
+  setTelemetryEnabled(false);
 }
 
 /** Returns a map that initialises the SDK when it first mounts. */

@@ -4,6 +4,7 @@ import {location} from './location';
 
 jest.mock('@react-native-community/geolocation', () => ({
   setRNConfiguration: jest.fn(),
+  requestAuthorization: jest.fn(onSuccess => onSuccess()),
   getCurrentPosition: jest.fn(),
 }));
 
@@ -43,6 +44,13 @@ test('asks only for access while the app is in use', async () => {
     authorizationLevel: 'whenInUse',
     enableBackgroundLocationUpdates: false,
   });
+});
+
+test("waits for iOS's permission prompt once per process", async () => {
+  await location.getPosition();
+  await location.getPosition();
+
+  expect(Geolocation.requestAuthorization).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -12,6 +12,19 @@ async function requestAndroidPermission(): Promise<boolean> {
   return Object.values(results).includes(RESULTS.GRANTED);
 }
 
+let iosAuthorization: Promise<void> | undefined;
+
+/**
+ * Waits for the permission prompt, which would otherwise count towards the position's
+ * timeout. The library answers only a process's first request, so the promise is reused.
+ */
+function waitForIosAuthorization(): Promise<void> {
+  iosAuthorization ??= new Promise(resolve =>
+    Geolocation.requestAuthorization(resolve, () => resolve()),
+  );
+  return iosAuthorization;
+}
+
 export const location: LocationService = {
   async getPosition() {
     const isAndroid = Platform.OS === 'android';
@@ -21,7 +34,9 @@ export const location: LocationService = {
       enableBackgroundLocationUpdates: false,
     });
     try {
-      if (isAndroid && !(await requestAndroidPermission())) {
+      if (!isAndroid) {
+        await waitForIosAuthorization();
+      } else if (!(await requestAndroidPermission())) {
         return {status: 'denied'};
       }
       return await readPosition(Geolocation);

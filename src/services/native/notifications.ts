@@ -23,9 +23,13 @@ export const notifications: NotificationService = {
     const {authorizationStatus} = await notifee.requestPermission();
     return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
   },
+  async isPermissionDenied() {
+    const {authorizationStatus} = await notifee.getNotificationSettings();
+    return authorizationStatus === AuthorizationStatus.DENIED;
+  },
   async show({title, body, message}) {
     await notifee.displayNotification({
-      id: message.id,
+      id: `${message.type}:${message.fromId}`,
       title,
       body,
       data: {message: JSON.stringify(message)},
