@@ -40,6 +40,12 @@
         display: flex;
         overflow: clip;
       }
+      /* A covered screen keeps its layout on a phone. Without one, FlashList
+         measures its rows as 0 px high and renders all of them. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* A multiline TextInput grows with its text on a phone. */
       textarea {
         field-sizing: content;
