@@ -1,13 +1,9 @@
-import {uses24HourClock} from 'react-native-localize';
 import {
   formatDate,
   formatDecimal,
   formatDuration,
   formatMonth,
-  formatRecency,
   formatRelativeDay,
-  formatTime,
-  formatTimeRange,
   joinDetails,
 } from './format';
 
@@ -30,29 +26,6 @@ test('formatDate uses German punctuation and month names', () => {
 
 test('formatMonth shortens a German month to three letters', () => {
   expect(formatMonth('2027-09-01', 'de')).toBe('Sep');
-});
-
-test("formatTime follows the device's 12-hour clock", () => {
-  jest.mocked(uses24HourClock).mockReturnValueOnce(false);
-  expect(formatTime(new Date(2027, 0, 9, 19, 30), 'en')).toBe('7:30 pm');
-});
-
-test('formatTimeRange names the day once', () => {
-  const start = new Date(2027, 0, 14, 19);
-  const end = new Date(2027, 0, 14, 22);
-  expect(formatTimeRange(start, end, 'en', NOW)).toBe(
-    'Thu 14 Jan · 19:00–22:00',
-  );
-});
-
-test.each([
-  [9, '00:10'],
-  [3, 'Sun'],
-  [2, '2 Jan'],
-])('formatRecency shows January %i as "%s"', (day, expected) => {
-  expect(formatRecency(new Date(2027, 0, day, 0, 10), 'en', NOW)).toBe(
-    expected,
-  );
 });
 
 test.each([

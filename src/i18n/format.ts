@@ -1,6 +1,5 @@
 import dayjs from 'dayjs';
 import 'dayjs/locale/de';
-import {uses24HourClock} from 'react-native-localize';
 import {getTranslator, type Language} from './translator';
 
 /** A `Date`, an ISO 8601 instant or a `YYYY-MM-DD` calendar date. */
@@ -65,49 +64,6 @@ export function formatRelativeDay(
 /** "Nov": always three letters, for chart axes and date tiles. */
 export function formatMonth(date: DateInput, language: Language): string {
   return applyPattern(date, language, 'MMMM').slice(0, 3);
-}
-
-/** "19:30", or "7:30 pm" in English on a device with a 12-hour clock. */
-export function formatTime(date: DateInput, language: Language): string {
-  const uses12HourClock = language === 'en' && !uses24HourClock();
-  return applyPattern(date, language, uses12HourClock ? 'h:mm a' : 'HH:mm');
-}
-
-/** "Sat 16 Jan · 14:00". */
-export function formatDateTime(
-  date: DateInput,
-  language: Language,
-  now = new Date(),
-): string {
-  return joinDetails([
-    formatRelativeDay(date, language, now),
-    formatTime(date, language),
-  ]);
-}
-
-/** "Thu 14 Jan · 19:00–22:00". */
-export function formatTimeRange(
-  start: DateInput,
-  end: DateInput,
-  language: Language,
-  now = new Date(),
-): string {
-  return `${formatDateTime(start, language, now)}–${formatTime(end, language)}`;
-}
-
-/** The time for today, the weekday for the past week, and the date before that. */
-export function formatRecency(
-  date: DateInput,
-  language: Language,
-  now = new Date(),
-): string {
-  const dayOffset = getDayOffset(date, now);
-  if (dayOffset >= 0) {
-    return formatTime(date, language);
-  }
-  return dayOffset > -7
-    ? applyPattern(date, language, 'ddd')
-    : formatDate(date, language, now);
 }
 
 /** "1 h 42 min", and at least "1 min". */
