@@ -1,4 +1,3 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -10,6 +9,7 @@ import {ConfirmDialogProvider} from 'components/ConfirmDialog';
 import {ErrorBoundary} from 'components/ErrorBoundary';
 import {ReportSheetProvider} from 'components/ReportSheet';
 import {RulesSheetProvider} from 'components/RulesSheet';
+import {SheetProvider} from 'components/Sheet/SheetProvider';
 import {StorageNotice} from 'components/StorageNotice';
 import {ToastProvider} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
@@ -19,16 +19,15 @@ import {ServicesProvider} from 'services/context';
 import type {Services} from 'services/types';
 import {colors} from 'theme';
 
-/** A sheet renders at BottomSheetModalProvider, and can use only the contexts above it. */
 function OverlayProviders({children}: PropsWithChildren) {
   return (
     <ToastProvider>
       <ConfirmDialogProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <RulesSheetProvider>
             <ReportSheetProvider>{children}</ReportSheetProvider>
           </RulesSheetProvider>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ConfirmDialogProvider>
     </ToastProvider>
   );

@@ -1,4 +1,7 @@
-import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import {useEffect, type ReactElement} from 'react';
 import {useSession} from 'data/session';
 import {AboutScene} from 'scenes/about';
@@ -26,6 +29,13 @@ import {useNavigationFlow} from './useNavigationFlow';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  orientation: 'portrait_up',
+  // iOS 26 goes back on a swipe anywhere, which conflicts with the map, the slider and the balls.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator(): ReactElement {
   const {splash} = useServices();
   const {status} = useSession();
@@ -37,8 +47,7 @@ export function RootNavigator(): ReactElement {
 
   // navigationKey closes a screen that two flows share when the flow changes.
   return (
-    <Stack.Navigator
-      screenOptions={{headerShown: false, orientation: 'portrait_up'}}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {flow === 'signIn' && (
         <Stack.Group navigationKey={flow}>
           <Stack.Screen name="SignIn" component={SignInScene} />

@@ -7,6 +7,9 @@ export const fonts = {
   black: 'Nunito-Black',
 } as const;
 
+/** Nunito's ascent plus descent, as a multiple of the font size. */
+export const NATURAL_LINE_HEIGHT_RATIO = 1.364;
+
 export const MAX_FONT_SCALE = 1.6;
 
 export const typography = {

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/Text/useAnnouncement';
 import {Touchable} from 'components/Touchable';
 import {colors, radii, sizes, spacing, type ColorName} from 'theme';
 
@@ -35,6 +36,7 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const {color} = TONES[tone];
+  useAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View
       testID={testID}

@@ -5,7 +5,10 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {colors, radii, sizes, spacing} from 'theme';
 
-export interface ChipOption<Value> {
+/** `adjustsFontSizeToFit` has no usable minimum, so a longer label is truncated instead. */
+const MAX_FITTED_LABEL_LENGTH = 16;
+
+interface ChipOption<Value> {
   value: Value;
   label: string;
   accessibilityLabel?: string;
@@ -61,8 +64,9 @@ export function ChipGroup<const Value>({
               variant="bodyStrong"
               align="center"
               numberOfLines={1}
-              adjustsFontSizeToFit
-              minimumFontScale={0.75}>
+              adjustsFontSizeToFit={
+                option.label.length <= MAX_FITTED_LABEL_LENGTH
+              }>
               {option.label}
             </Text>
           </Touchable>

@@ -1,5 +1,11 @@
 import type {ReactElement} from 'react';
-import {Modal, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Modal,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {Text} from 'components/Text';
@@ -27,6 +33,7 @@ export function DialogView({
   onAnswer,
 }: DialogViewProps): ReactElement {
   const {t} = useTranslation();
+  const {width, height} = useWindowDimensions();
   return (
     <Modal
       transparent
@@ -34,7 +41,8 @@ export function DialogView({
       navigationBarTranslucent
       aria-label={title}
       animationType="fade"
-      supportedOrientations={['portrait', 'landscape']}
+      // On iOS, a dialog that rotates also rotates the portrait-only screen below it.
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
       onRequestClose={() => onAnswer(false)}>
       <ScrollView
         style={styles.backdrop}

@@ -6,6 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
+import {Keyboard} from 'react-native';
 import {DialogView, type Confirmation} from './DialogView';
 
 type Confirm = (confirmation: Confirmation) => Promise<boolean>;
@@ -23,10 +24,10 @@ export function ConfirmDialogProvider({
   children,
 }: PropsWithChildren): ReactElement {
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
-  const confirm = useCallback<Confirm>(
-    confirmation => new Promise(resolve => setPending({confirmation, resolve})),
-    [],
-  );
+  const confirm = useCallback<Confirm>(confirmation => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setPending({confirmation, resolve}));
+  }, []);
 
   return (
     <ConfirmContext value={confirm}>

@@ -3,6 +3,7 @@ import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Icon} from 'components/Icon';
 import {SectionLabel} from 'components/SectionLabel';
 import {Text} from 'components/Text';
+import {useAnnouncement} from 'components/Text/useAnnouncement';
 import {spacing} from 'theme';
 
 interface FieldProps {
@@ -24,6 +25,7 @@ export function Field({
   style,
   children,
 }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label ? (

@@ -1,5 +1,11 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext, type ReactElement, type ReactNode} from 'react';
+import {
+  useContext,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -11,6 +17,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RefreshControl} from 'components/RefreshControl';
 import {spacing} from 'theme';
 import {styles} from './styles';
+import {useScrollToFocusedInput} from './useScrollToFocusedInput';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -37,6 +44,10 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const {scrollRef, contentRef, handleLayout} =
+    useScrollToFocusedInput<ScrollView>();
+  const rootRef = useRef<View>(null);
+  const [windowOffset, setWindowOffset] = useState(0);
   const safeAreaPadding = {
     paddingTop: Math.max(insets.top, spacing.md),
     paddingBottom: isAboveTabBar ? 0 : insets.bottom,
@@ -44,24 +55,40 @@ export function Screen({
     paddingRight: insets.right,
   };
 
+  // KeyboardAvoidingView assumes a parent at the top of the window, but a notice can be above it.
+  function measureWindowOffset(): void {
+    rootRef.current?.measure((_x, _y, _width, _height, _pageX, pageY = 0) =>
+      setWindowOffset(pageY),
+    );
+  }
+
   return (
-    <View testID={testID} style={[styles.screen, safeAreaPadding]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+    <View
+      ref={rootRef}
+      testID={testID}
+      onLayout={measureWindowOffset}
+      style={[styles.screen, safeAreaPadding]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={windowOffset}
+        style={styles.column}>
         {header ? <View style={styles.header}>{header}</View> : null}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              styles.scrollContent,
-              contentStyle,
-            ]}
+            contentContainerStyle={styles.scrollContainer}
+            onLayout={handleLayout}
             refreshControl={
               onRefresh && (
                 <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
               )
             }>
-            {children}
+            <View
+              ref={contentRef}
+              style={[styles.content, styles.scrollContent, contentStyle]}>
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View style={[styles.content, styles.fixedContent, contentStyle]}>

@@ -15,6 +15,7 @@ export const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  scrollContainer: {flexGrow: 1},
   scrollContent: {flexGrow: 1, paddingBottom: spacing.lg},
   fixedContent: {flex: 1},
   footer: {

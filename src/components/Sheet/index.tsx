@@ -4,11 +4,13 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
+  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {IconButton} from 'components/IconButton';
+import {useScrollToFocusedInput} from 'components/Screen/useScrollToFocusedInput';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {spacing} from 'theme';
@@ -69,6 +71,8 @@ export function Sheet({
     visible,
     onClose,
   );
+  const {scrollRef, contentRef, handleLayout} =
+    useScrollToFocusedInput<BottomSheetScrollViewMethods>();
 
   return (
     <BottomSheetModal
@@ -88,9 +92,13 @@ export function Sheet({
       stackBehavior="push"
       topInset={insets.top + spacing.md}
       onDismiss={handleDismiss}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        onLayout={handleLayout}>
         <View
           key={presentationCount}
+          ref={contentRef}
           testID={testID}
           role="dialog"
           aria-label={title}

@@ -1,7 +1,16 @@
 import type {BottomSheetModal} from '@gorhom/bottom-sheet';
-import {useEffect, useRef, useState, type RefObject} from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type RefObject,
+} from 'react';
 import {Keyboard} from 'react-native';
+import {navigationRef} from 'navigation/navigationRef';
 import {useAndroidBack} from 'navigation/useAndroidBack';
+import {RegisterSheetContext} from './context';
 
 interface SheetPresentation {
   modalRef: RefObject<BottomSheetModal | null>;
@@ -9,7 +18,19 @@ interface SheetPresentation {
   handleDismiss: () => void;
 }
 
-/** Drives BottomSheetModal's imperative API from `visible`, and handles Android's back button. */
+/** A sheet is above the navigator, so it would cover a screen that a link opens. */
+function useCloseOnNavigation(visible: boolean, onClose: () => void): void {
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(
+    () =>
+      visible
+        ? navigationRef.addListener('state', () => closeSheet())
+        : undefined,
+    [visible],
+  );
+}
+
+/** Drives BottomSheetModal's imperative API from `visible`, and makes the sheet modal. */
 export function useSheetPresentation(
   visible: boolean,
   onClose: () => void,
@@ -33,7 +54,13 @@ export function useSheetPresentation(
     }
   }, [visible]);
 
+  const registerSheet = useContext(RegisterSheetContext);
+  useEffect(
+    () => (visible ? registerSheet() : undefined),
+    [registerSheet, visible],
+  );
   useAndroidBack(visible, onClose);
+  useCloseOnNavigation(visible, onClose);
 
   function handleDismiss() {
     if (isPresented.current) {

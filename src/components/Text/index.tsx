@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {
   Text as NativeText,
+  StyleSheet,
   type TextProps as NativeTextProps,
+  type TextStyle,
 } from 'react-native';
 import {
   colors,
@@ -10,6 +12,7 @@ import {
   type ColorName,
   type TextVariant,
 } from 'theme';
+import {getLineCorrection} from './lineMetrics';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -24,15 +27,24 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
+  const textProps = {maxFontSizeMultiplier: MAX_FONT_SCALE, ...props};
+  const textStyle = StyleSheet.flatten<TextStyle>([
+    styles.text,
+    typography[variant],
+    {color: colors[color], textAlign: align},
+    props.adjustsFontSizeToFit && styles.fitted,
+    style,
+  ]);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[
-        typography[variant],
-        {color: colors[color], textAlign: align},
-        style,
-      ]}
-      {...props}
+      style={[textStyle, getLineCorrection(textStyle, textProps)]}
+      {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  text: {includeFontPadding: false},
+  // A fixed line height does not shrink with the font, so an overflow would reduce it to 4 pt.
+  fitted: {lineHeight: undefined},
+});
