@@ -13,7 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
 );
 
-// The test renderer has no native view tags, and the sheet warns without one.
-jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
-  findNodeHandle: () => 1,
-}));
+// The test renderer has no native view tags, and the bottom sheet requires one.
+jest
+  .spyOn(require('react-native'), 'findNodeHandle', 'get')
+  .mockReturnValue((component: unknown) => (component ? 1 : null));

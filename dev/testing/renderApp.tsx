@@ -59,9 +59,6 @@ export async function renderComponent(
     return dataRef.current;
   }
 
-  // Responses and timers update the running app between a test's steps, where
-  // no act() call can enclose them.
-  Object.assign(globalThis, {IS_REACT_ACT_ENVIRONMENT: false});
   render(
     <AppProviders services={services}>
       <DataProbe ref={dataRef} />
