@@ -1,14 +1,18 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {ExpandableList} from 'components/ExpandableList';
 import {Icon} from 'components/Icon';
 import {ListGroup} from 'components/ListGroup';
 import {Text} from 'components/Text';
 import type {SignificantBreak} from 'domain/record/matchReport';
-import type {MatchSummary} from 'domain/record/types';
+import type {FrameResult, MatchSummary} from 'domain/record/types';
 import type {Player} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {spacing} from 'theme';
+
+/** A best of 11 is shown in full. */
+const INITIAL_FRAME_COUNT = 11;
 
 interface FrameSideProps {
   player: Player;
@@ -48,57 +52,72 @@ interface FrameTableProps {
   breaks: SignificantBreak[];
 }
 
+function FrameRow({
+  match,
+  breaks,
+  frame,
+}: FrameTableProps & {frame: FrameResult}) {
+  const {t} = useTranslation();
+  const {number, scoreOwner, scoreOpponent, winner} = frame;
+  const frameBreaks = breaks.filter(({frameNumber}) => frameNumber === number);
+  const title = t('common.frameNumber', {number});
+  const remark = winner === null && t('record.match.unfinishedFrame');
+  const scores = `${match.ownerName} ${scoreOwner}, ${match.opponentName} ${scoreOpponent}`;
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails([`${title}: ${scores}`, remark])}
+      style={styles.row}>
+      <FrameSide
+        player="owner"
+        score={scoreOwner}
+        winner={winner}
+        frameBreaks={frameBreaks}
+      />
+      <View style={styles.title}>
+        <Text variant="label" color="textSecondary">
+          {title}
+        </Text>
+        {remark && (
+          <Text variant="tag" color="warning">
+            {remark}
+          </Text>
+        )}
+      </View>
+      <FrameSide
+        player="opponent"
+        score={scoreOpponent}
+        winner={winner}
+        frameBreaks={frameBreaks}
+      />
+    </View>
+  );
+}
+
 /** Each frame's score, with the players' significant breaks at the edges. */
 export function FrameTable({
   match,
   breaks,
 }: FrameTableProps): ReactElement | null {
-  const {t} = useTranslation();
   if (match.frames.length === 0) {
     return null;
   }
   return (
-    <ListGroup>
-      {match.frames.map(({number, scoreOwner, scoreOpponent, winner}) => {
-        const frameBreaks = breaks.filter(
-          ({frameNumber}) => frameNumber === number,
-        );
-        const title = t('common.frameNumber', {number});
-        const remark = winner === null && t('record.match.unfinishedFrame');
-        const scores = `${match.ownerName} ${scoreOwner}, ${match.opponentName} ${scoreOpponent}`;
-        return (
-          <View
-            key={number}
-            accessible
-            role="group"
-            aria-label={joinDetails([`${title}: ${scores}`, remark])}
-            style={styles.row}>
-            <FrameSide
-              player="owner"
-              score={scoreOwner}
-              winner={winner}
-              frameBreaks={frameBreaks}
+    <ExpandableList rows={match.frames} initialRowCount={INITIAL_FRAME_COUNT}>
+      {frames => (
+        <ListGroup>
+          {frames.map(frame => (
+            <FrameRow
+              key={frame.number}
+              match={match}
+              breaks={breaks}
+              frame={frame}
             />
-            <View style={styles.title}>
-              <Text variant="label" color="textSecondary">
-                {title}
-              </Text>
-              {remark && (
-                <Text variant="tag" color="warning">
-                  {remark}
-                </Text>
-              )}
-            </View>
-            <FrameSide
-              player="opponent"
-              score={scoreOpponent}
-              winner={winner}
-              frameBreaks={frameBreaks}
-            />
-          </View>
-        );
-      })}
-    </ListGroup>
+          ))}
+        </ListGroup>
+      )}
+    </ExpandableList>
   );
 }
 

@@ -45,7 +45,6 @@ export const record: typeof english = {
     percentage: '%{value} %',
     wonAndLost: '%{won} gewonnen · %{lost} verloren',
     opponents: 'Gegner',
-    moreOpponents: 'Weitere Gegner anzeigen',
   },
   breaks: {
     topTen: 'Top 10',

@@ -42,7 +42,6 @@ export const record = {
     percentage: '%{value}%',
     wonAndLost: '%{won} won · %{lost} lost',
     opponents: 'Opponents',
-    moreOpponents: 'Show more opponents',
   },
   breaks: {
     topTen: 'Top 10',

@@ -142,8 +142,9 @@ describe('Match Summary', () => {
 
 describe('saving a match', () => {
   it('lists a notable 34 in Record, linked to the match (acceptance check 6)', async () => {
-    await renderScoreboard('1 7 1 7 1 7 1 4 1 4 -');
-    await pressControls('mark-notable', 'scoreboard-menu', 'menu-end-match');
+    await renderScoreboard('1 7 1 7 1 7 1 4 1 4 -', {bestOf: 1});
+    await pressControls('mark-notable');
+    await pressShots('WIN_A');
 
     await pressControls('save-match', 'section-breaks');
     fireEvent.press(await screen.findByLabelText('Break of 34 · Notable'));

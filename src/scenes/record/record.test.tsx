@@ -107,7 +107,7 @@ describe('Record', () => {
       names.map(opponentName => buildSavedMatch('WIN_A', {opponentName})),
     );
 
-    fireEvent.press(screen.getByText('Show more opponents'));
+    fireEvent.press(screen.getByText('Show more'));
 
     expect(screen.getAllByTestId('opponent-row')).toHaveLength(6);
   });
