@@ -1,4 +1,4 @@
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {createSlice, freeze, type PayloadAction} from '@reduxjs/toolkit';
 import type {BreakEntry, MatchEntry, RecordEntries} from './types';
 
 interface RecordState {
@@ -15,11 +15,12 @@ const recordSlice = createSlice({
   initialState,
   reducers: {
     entriesChanged(state, {payload}: PayloadAction<Partial<RecordEntries>>) {
+      // Immer traverses every unfrozen value, which at launch is the whole record.
       for (const entry of payload.matches ?? []) {
-        state.matches[entry.id] = entry;
+        state.matches[entry.id] = freeze(entry);
       }
       for (const entry of payload.breaks ?? []) {
-        state.breaks[entry.id] = entry;
+        state.breaks[entry.id] = freeze(entry);
       }
     },
     breaksRemoved(state, {payload: breakIds}: PayloadAction<string[]>) {
