@@ -56,6 +56,18 @@ defineScreenState('inbox-empty', async page => {
   await expectVisible(page, 'empty-inbox');
 });
 
+defineScreenState('inbox-notifications-off', async page => {
+  await page.addInitScript(() =>
+    Object.assign(window, {framecallDeniesNotifications: true}),
+  );
+  await page.route(SEND_URL, failRequest);
+  await openThread(page);
+  await submitNote(page, 'Running ten minutes late');
+  await expectVisible(page, 'send-failure');
+  await clickControls(page, 'back');
+  await expectVisible(page, 'notifications-off');
+});
+
 defineScreenState('inbox-loading', async page => {
   await page.route(INBOX_URL, suspendRequest);
   await openEmptyInbox(page);

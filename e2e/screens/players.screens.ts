@@ -144,6 +144,13 @@ defineScreenState('invite-form-direct', async page => {
   await expectVisible(page, 'invite-form');
 });
 
+defineScreenState('invite-form-offline', async page => {
+  await openNewPlayer(page);
+  await clickControls(page, 'invite-to-game');
+  await page.context().setOffline(true);
+  await expectVisible(page, 'offline-banner');
+});
+
 defineScreenState('invite-form-rules', async page => {
   await openNewPlayer(page);
   await clickControls(page, 'invite-to-game', 'send-invite');

@@ -1,5 +1,6 @@
 import type {Unsubscribe} from 'services/subscription';
 import type {Services} from 'services/types';
+import {startContactUpdates} from './community/contacts';
 import {startNotifications} from './notifications/startNotifications';
 import {startOutbox} from './outbox/startOutbox';
 import {startRealtime} from './realtime/startRealtime';
@@ -16,6 +17,7 @@ const SIGNED_IN_TASKS: SignedInTask[] = [
   startRealtime,
   startNotifications,
   startOutbox,
+  startContactUpdates,
 ];
 
 /** Runs the tasks until the session expires or the returned function is called. */

@@ -22,8 +22,12 @@ export function InviteButtons({
         testID="start-game"
         size="medium"
         icon="play"
-        label={t('play.setup.start')}
-        onPress={actions.startMatch}
+        label={t(
+          actions.isBeingPlayed
+            ? 'play.resume.inProgress.action'
+            : 'play.setup.start',
+        )}
+        onPress={actions.openMatch}
       />
     );
   }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import type {ComponentProps, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -28,7 +29,7 @@ const STATUS_BADGES: Record<
 
 interface InviteCardProps {
   invite: Invite;
-  /** A venue's page shows the time window instead of the venue, and a thread adds the status. */
+  /** The inbox omits the end time, a venue's page omits the venue, and a thread adds the status. */
   context: 'inbox' | 'venuePage' | 'thread';
 }
 
@@ -36,12 +37,26 @@ interface InviteCardProps {
 export function InviteCard({invite, context}: InviteCardProps): ReactElement {
   const {t} = useTranslation();
   const {formatDateTime, formatTimeRange} = useTimeFormat();
+  const navigation = useNavigation();
   const actions = useInviteActions(invite);
   const reportAction = useReportAction('invite', invite.id);
-  const {start, end, status, venue, message} = invite;
+  const {start, end, status, message} = invite;
+  const venue = context === 'venuePage' ? undefined : invite.venue;
+  const time =
+    context === 'inbox' ? formatDateTime(start) : formatTimeRange(start, end);
   const isUpcomingGame = status === 'accepted' && dayjs().isBefore(end);
 
-  const menuActions: MenuAction[] = actions.isAuthor ? [] : [reportAction];
+  const menuActions: MenuAction[] = [];
+  if (venue) {
+    menuActions.push({
+      id: 'open-venue',
+      title: t('community.invite.openVenue'),
+      onPress: () => navigation.navigate('VenuePage', {venueId: venue.id}),
+    });
+  }
+  if (!actions.isAuthor) {
+    menuActions.push(reportAction);
+  }
   if (isUpcomingGame) {
     menuActions.push({
       id: 'cancel-game',
@@ -55,11 +70,7 @@ export function InviteCard({invite, context}: InviteCardProps): ReactElement {
     <SenderCard
       testID="invite-card"
       sender={invite.from}
-      details={
-        context === 'venuePage'
-          ? formatTimeRange(start, end)
-          : joinDetails([formatDateTime(start), venue?.name])
-      }
+      details={joinDetails([time, venue?.name])}
       trailing={
         menuActions.length > 0 && (
           <View style={styles.menu}>

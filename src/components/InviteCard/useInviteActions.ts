@@ -8,6 +8,7 @@ import {
   type Invite,
   type PlayerReference,
 } from 'data/api';
+import {selectActiveMatch} from 'data/redux/activeMatch';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectUserId} from 'data/session';
 import {useTranslation} from 'i18n';
@@ -16,14 +17,16 @@ export interface InviteActions {
   isAuthor: boolean;
   /** Undefined for the user's own open invite that nobody has taken. */
   opponent: PlayerReference | undefined;
+  /** The match in progress is against `opponent`. */
+  isBeingPlayed: boolean;
   isAccepting: boolean;
   isCancelling: boolean;
   acceptInvite: () => Promise<boolean>;
   declineInvite: () => Promise<boolean>;
   /** Asks first. */
   requestCancellation: () => Promise<void>;
-  /** Opens New Match with the opponent and the venue filled in. */
-  startMatch: () => void;
+  /** Returns to the match in progress, or opens New Match with the opponent and the venue. */
+  openMatch: () => void;
 }
 
 export function useInviteActions(invite: Invite): InviteActions {
@@ -37,6 +40,20 @@ export function useInviteActions(invite: Invite): InviteActions {
   const {id, from, to, venue, status} = invite;
   const isAuthor = useAppSelector(selectUserId) === from.id;
   const opponent = isAuthor ? to : from;
+  const activeOpponentId = useAppSelector(
+    state => selectActiveMatch(state)?.opponentUserId,
+  );
+  const isBeingPlayed =
+    opponent !== undefined && opponent.id === activeOpponentId;
+
+  function openMatch(): void {
+    if (isBeingPlayed) {
+      // A notification tap can have opened this screen above the scoreboard.
+      navigation.navigate('Scoreboard', undefined, {pop: true});
+    } else {
+      navigation.navigate('NewMatch', {opponent, venue});
+    }
+  }
 
   async function requestCancellation(): Promise<void> {
     const texts = status === 'accepted' ? 'cancelGame' : 'cancelInvite';
@@ -58,6 +75,7 @@ export function useInviteActions(invite: Invite): InviteActions {
   return {
     isAuthor,
     opponent,
+    isBeingPlayed,
     isAccepting,
     isCancelling,
     acceptInvite: () =>
@@ -65,6 +83,6 @@ export function useInviteActions(invite: Invite): InviteActions {
     declineInvite: () =>
       showOutcome(decline({id}).unwrap(), t('community.invite.declined')),
     requestCancellation,
-    startMatch: () => navigation.navigate('NewMatch', {opponent, venue}),
+    openMatch,
   };
 }

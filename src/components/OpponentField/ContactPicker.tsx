@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {IconButton} from 'components/IconButton';
 import {Sheet} from 'components/Sheet';
-import {api} from 'data/api';
 import {useTranslation} from 'i18n';
 import {ContactList, type ContactListProps} from './ContactList';
 
@@ -11,8 +10,6 @@ export function ContactPicker({
 }: ContactListProps): ReactElement {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  // Updates the stored contacts even if the sheet stays closed.
-  api.endpoints.listContacts.useQuerySubscription();
 
   return (
     <>

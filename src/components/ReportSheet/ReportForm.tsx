@@ -7,6 +7,7 @@ import {ChipGroup} from 'components/ChipGroup';
 import {FormTextField} from 'components/FormTextField';
 import {useToast} from 'components/Toast';
 import {useCreateReportMutation, type ReportInput} from 'data/api';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {REPORT_REASONS, reportSchema} from 'domain/community/report';
 import {MAX_NOTE_LENGTH} from 'domain/text';
 import {useTranslation} from 'i18n';
@@ -30,13 +31,17 @@ export function ReportForm({subject, onSent}: ReportFormProps): ReactElement {
   const {errors, isSubmitting} = formState;
   const {field: reasonField} = useController({control, name: 'reason'});
 
-  const submitReport = handleSubmit(async values => {
-    const {error} = await createReport({reportInput: {...subject, ...values}});
-    if (!error) {
-      showToast(t('community.report.done'));
-      onSent();
-    }
-  });
+  const submitReport = useSingleFlight(
+    handleSubmit(async values => {
+      const {error} = await createReport({
+        reportInput: {...subject, ...values},
+      });
+      if (!error) {
+        showToast(t('community.report.done'));
+        onSent();
+      }
+    }),
+  );
 
   return (
     <>

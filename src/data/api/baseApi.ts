@@ -16,6 +16,8 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
 /** The API without endpoints. `generated.ts` injects them. */
 export const baseApi = createApi({
   baseQuery,
+  // By default, one slow request delays every refetch after an inbox event.
+  invalidationBehavior: 'immediately',
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: () => ({}),

@@ -48,7 +48,10 @@ export function usePaging(query: InfiniteQueryState): Paging {
   };
 }
 
-/** A row that is added between two requests shifts another onto the next page too. */
+/**
+ * Keeps the last row of each key, at the index of the first. A row that is added
+ * between two requests shifts another onto the next page too.
+ */
 export function removeDuplicates<Row>(
   rows: Row[],
   getKey: (row: Row) => string,

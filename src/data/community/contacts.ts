@@ -1,5 +1,7 @@
 import {createSlice} from '@reduxjs/toolkit';
 import {api} from 'data/api';
+import type {AppStore} from 'data/redux/store';
+import type {Unsubscribe} from 'services/subscription';
 import {z} from 'zod';
 
 export const contactsSchema = z.object({
@@ -28,3 +30,9 @@ const slice = createSlice({
 
 export const contactsReducer = slice.reducer;
 export const {selectContacts} = slice.selectors;
+
+/** Keeps the stored contacts current until the returned function is called. */
+export function startContactUpdates(store: AppStore): Unsubscribe {
+  const subscription = store.dispatch(listContacts.initiate());
+  return () => subscription.unsubscribe();
+}

@@ -1,12 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {api, type SharedResult} from 'data/api';
-import {saveMatch} from 'data/redux/record';
+import {api, toApiError, type Match, type SharedResult} from 'data/api';
+import {saveMatch, selectMatchById} from 'data/redux/record';
 import type {AppThunk, RootState} from 'data/redux/store';
 import {selectUser} from 'data/session/slice';
-import {decodeMatch} from 'data/sync';
+import {decodeMatch, syncNow} from 'data/sync';
 import {mirrorMatch} from 'domain/record/mirroring';
-
-const selectInboxQuery = api.endpoints.getInbox.select();
+import {selectCachedInbox} from './selectors';
 
 /**
  * Selects the cached inbox's unanswered results. The server lists a confirmed
@@ -14,27 +13,18 @@ const selectInboxQuery = api.endpoints.getInbox.select();
  */
 export const selectPendingResults = createSelector(
   [
-    (state: RootState) => selectInboxQuery(state).data?.sharedResults,
+    (state: RootState) => selectCachedInbox(state)?.sharedResults,
     (state: RootState) => state.record.matches,
   ],
   (results, matchesById) =>
     results?.filter(({id}) => !(id in matchesById)) ?? [],
 );
 
-/** Saves the user's own copy of `result`. Rejects if the snapshot cannot be fetched. */
-export function confirmSharedResult({
-  id,
-  from,
-}: SharedResult): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
-    const {data: snapshot, error} = await dispatch(
-      api.endpoints.getSharedMatch.initiate({id}, {subscribe: false}),
-    );
-    if (!snapshot) {
-      // The user may have answered the result on another phone.
-      dispatch(api.util.invalidateTags(['Inbox']));
-      throw error;
-    }
+function saveMirroredCopy(
+  {id, from}: SharedResult,
+  snapshot: Match,
+): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
     const savedAt = new Date().toISOString();
     const copy = mirrorMatch(decodeMatch({id, updatedAt: savedAt}, snapshot), {
       matchId: id,
@@ -44,6 +34,30 @@ export function confirmSharedResult({
         selectUser(getState())?.displayName ?? snapshot.opponentName,
       savedAt,
     });
-    await dispatch(saveMatch(copy));
+    return dispatch(saveMatch(copy));
+  };
+}
+
+/** Resolves once the record has the user's copy of `result`, or rejects with an `ApiError`. */
+export function confirmSharedResult(
+  result: SharedResult,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const {id} = result;
+    const {data: snapshot, error} = await dispatch(
+      api.endpoints.getSharedMatch.initiate({id}, {subscribe: false}),
+    );
+    if (snapshot) {
+      await dispatch(saveMirroredCopy(result, snapshot));
+      return;
+    }
+    // Another of the user's phones may have confirmed or declined the result.
+    if (toApiError(error).code === 'not_found') {
+      dispatch(api.util.invalidateTags(['Inbox']));
+      await dispatch(syncNow());
+    }
+    if (!selectMatchById(getState(), id)) {
+      throw error;
+    }
   };
 }

@@ -1,5 +1,5 @@
 import notifee, {EventType} from '@notifee/react-native';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import {updateSettings} from 'data/redux/settings';
@@ -95,7 +95,7 @@ test('an app in the background shows a message on a fetch event', async () => {
   await renderApp({services});
   await waitForRequest('PUT /me/push-token');
 
-  await configure.mock.lastCall?.[1]('task-1');
+  await act(async () => configure.mock.lastCall?.[1]('task-1'));
 
   expect(displayNotification).toHaveBeenCalledTimes(1);
 });

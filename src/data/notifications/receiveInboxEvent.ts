@@ -1,7 +1,7 @@
 import {api, type addTagTypes, type InboxEvent} from 'data/api';
 import type {AppThunk} from 'data/redux/store';
 import {notifyOnce, suppressNotification} from './notifyOnce';
-import {selectVisibleThreadPlayerId} from './visibleThread';
+import {selectIsEventVisible} from './visibleContent';
 
 type CacheTag = (typeof addTagTypes)[number];
 
@@ -18,9 +18,9 @@ const STALE_TAGS: Record<InboxEvent['type'], CacheTag[]> = {
 export function receiveInboxEvent(event: InboxEvent): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     dispatch(api.util.invalidateTags(STALE_TAGS[event.type]));
-    const isOnScreen = selectVisibleThreadPlayerId(getState()) === event.fromId;
+    const isVisible = selectIsEventVisible(getState(), event);
     return dispatch(
-      isOnScreen ? suppressNotification(event) : notifyOnce(event),
+      isVisible ? suppressNotification(event) : notifyOnce(event),
     );
   };
 }

@@ -1,20 +1,12 @@
 import {toApiError, type PushToken} from 'data/api';
 import {sendRequest} from 'data/api/sendRequest';
-import type {AppStore, AppThunk, RootState} from 'data/redux/store';
+import type {AppStore, AppThunk} from 'data/redux/store';
 import {watchState} from 'data/redux/watchState';
-import {selectUser} from 'data/session/slice';
 import {RetryScheduler, type Attempt} from 'data/sync/RetryScheduler';
 import type {Unsubscribe} from 'services/subscription';
 import type {Services} from 'services/types';
+import {selectCanBeContacted} from './canBeContacted';
 import {receiveInboxEvent} from './receiveInboxEvent';
-
-/** Other players find a user in Players, on a venue's page, or by a post. */
-function selectCanBeContacted(state: RootState): boolean {
-  const user = selectUser(state);
-  return Boolean(
-    user?.openToPlay || user?.homeVenueId || user?.hasAcceptedRules,
-  );
-}
 
 function registerDevice(signal: AbortSignal): AppThunk<ReturnType<Attempt>> {
   return async (dispatch, _getState, {services}) => {

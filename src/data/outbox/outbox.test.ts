@@ -4,6 +4,7 @@ import {JO, serveCommunity} from '../../../dev/testing/communityFixtures';
 import {setUpDevices} from '../../../dev/testing/setUpDevices';
 import type {TestDevice} from '../../../dev/testing/TestDevice';
 import {draftChanged, queueDraft, selectDraft, selectUnsentMessages} from '.';
+import {messageQueued} from './slice';
 
 const SEND_ROUTE = 'POST /messages';
 const {api, launchSignedIn} = setUpDevices();
@@ -106,4 +107,62 @@ test('a message whose response was lost leaves the outbox when its thread loads'
   await device.dispatch(pagedApi.endpoints.threadPages.initiate(JO.id));
 
   expect(selectUnsentMessages(device.state)).toEqual([]);
+});
+
+test('a message that timed out is retried while the socket stays open', async () => {
+  const {dispatch} = await launchSignedIn();
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask']});
+  dispatch(
+    messageQueued({
+      id: 'message-1',
+      toId: JO.id,
+      body: 'On my way',
+      failure: {reason: 'connection'},
+    }),
+  );
+
+  jest.runOnlyPendingTimers();
+  jest.useRealTimers();
+
+  await waitForStoredBodies(['On my way']);
+});
+
+test('a message from an expired session is sent after the next sign-in', async () => {
+  const device = await launchSignedIn();
+  api.endAllSessions();
+  sendToJo(device, 'On my way');
+  await waitForFailure(device);
+
+  await device.signIn(api.createSession());
+  device.services.sockets.latest.emitMessage({type: 'ready'});
+
+  await waitForStoredBodies(['On my way']);
+});
+
+describe('a failed message is removed', () => {
+  async function launchWithFailedMessage(): Promise<TestDevice> {
+    api.stubError(SEND_ROUTE, 503, 'unavailable');
+    const device = await launchSignedIn();
+    sendToJo(device, 'On my way');
+    await waitForFailure(device);
+    return device;
+  }
+
+  test('when its recipient is blocked', async () => {
+    api.stubResponse(`PUT /blocks/${JO.id}`, null);
+    const device = await launchWithFailedMessage();
+
+    await device.dispatch(pagedApi.endpoints.blockPlayer.initiate({id: JO.id}));
+
+    expect(selectUnsentMessages(device.state)).toEqual([]);
+  });
+
+  test('when its thread no longer exists', async () => {
+    api.stubError(`GET /threads/${JO.id}`, 404, 'not_found');
+    const device = await launchWithFailedMessage();
+
+    await device.dispatch(pagedApi.endpoints.threadPages.initiate(JO.id));
+
+    expect(selectUnsentMessages(device.state)).toEqual([]);
+  });
 });

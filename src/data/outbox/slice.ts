@@ -1,4 +1,5 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {toApiError} from 'data/api';
 import {pagedApi} from 'data/community/pagedEndpoints';
 import {z} from 'zod';
 
@@ -10,6 +11,8 @@ const sendFailureSchema = z.discriminatedUnion('reason', [
 const unsentMessageSchema = z.object({
   id: z.string(),
   toId: z.string(),
+  /** Undefined if a deep link opened the thread of a stranger offline. */
+  toName: z.string().optional(),
   body: z.string(),
   /** Null while the message is queued or in flight. */
   failure: sendFailureSchema.nullable(),
@@ -26,6 +29,7 @@ export type UnsentMessage = z.infer<typeof unsentMessageSchema>;
 type OutboxState = z.infer<typeof outboxSchema>;
 
 const initialState: OutboxState = {draftsByPlayerId: {}, messages: []};
+const {blockPlayer, threadPages} = pagedApi.endpoints;
 
 function setFailure(
   state: OutboxState,
@@ -36,6 +40,11 @@ function setFailure(
   if (message) {
     message.failure = failure;
   }
+}
+
+function removeThread(state: OutboxState, playerId: string): void {
+  delete state.draftsByPlayerId[playerId];
+  state.messages = state.messages.filter(({toId}) => toId !== playerId);
 }
 
 /** Text that the server has not stored: each thread's draft and its unsent messages. */
@@ -65,7 +74,7 @@ const slice = createSlice({
     messageRemoved(state, {payload: id}: PayloadAction<string>) {
       state.messages = state.messages.filter(message => message.id !== id);
     },
-    connectionRestored(state) {
+    connectionFailuresRetried(state) {
       for (const message of state.messages) {
         if (message.failure?.reason === 'connection') {
           message.failure = null;
@@ -74,22 +83,31 @@ const slice = createSlice({
     },
   },
   extraReducers: builder =>
-    // A message whose response was lost appears in its thread nevertheless.
-    builder.addMatcher(
-      pagedApi.endpoints.threadPages.matchFulfilled,
-      (state, {payload}) => {
+    builder
+      // A message whose response was lost appears in its thread nevertheless.
+      .addMatcher(threadPages.matchFulfilled, (state, {payload}) => {
         const storedIds = payload.pages[0].messages.map(({id}) => id);
         state.messages = state.messages.filter(
           ({id}) => !storedIds.includes(id),
         );
-      },
-    ),
+      })
+      // The thread of an unavailable player has no controls to delete its text.
+      .addMatcher(threadPages.matchRejected, (state, {payload, meta}) => {
+        if (toApiError(payload).code === 'not_found') {
+          removeThread(state, meta.arg.originalArgs);
+        }
+      })
+      .addMatcher(blockPlayer.matchFulfilled, (state, {meta}) => {
+        removeThread(state, meta.arg.originalArgs.id);
+      }),
   selectors: {
     selectDraft: (state, playerId: string) =>
       state.draftsByPlayerId[playerId] ?? '',
     selectUnsentMessages: state => state.messages,
     selectNextQueuedMessage: state =>
       state.messages.find(message => message.failure === null),
+    selectHasConnectionFailure: state =>
+      state.messages.some(({failure}) => failure?.reason === 'connection'),
     selectHasFailedMessage: (state, playerId: string) =>
       state.messages.some(({toId, failure}) => toId === playerId && failure),
   },
@@ -97,7 +115,7 @@ const slice = createSlice({
 
 export const outboxReducer = slice.reducer;
 export const {
-  connectionRestored,
+  connectionFailuresRetried,
   draftChanged,
   messageFailed,
   messageQueued,
@@ -106,6 +124,7 @@ export const {
 } = slice.actions;
 export const {
   selectDraft,
+  selectHasConnectionFailure,
   selectHasFailedMessage,
   selectNextQueuedMessage,
   selectUnsentMessages,

@@ -1,5 +1,6 @@
 import {api, toApiError} from 'data/api';
 import {addToCachedThread} from 'data/community/pagedEndpoints';
+import {selectCachedPlayer} from 'data/community/selectors';
 import type {AppThunk} from 'data/redux/store';
 import dayjs from 'dayjs';
 import {messageBodySchema} from 'domain/community/message';
@@ -26,6 +27,7 @@ function toSendFailure(error: unknown): SendFailure {
     }
     case 'network_error':
     case 'unavailable':
+    case 'unauthorized':
       return {reason: 'connection'};
     case 'player_unavailable':
       return {reason: 'recipientUnavailable'};
@@ -41,7 +43,13 @@ export function queueDraft(playerId: string): AppThunk {
     const {data: body} = messageBodySchema.safeParse(draft);
     if (body) {
       dispatch(
-        messageQueued({id: createUuid(), toId: playerId, body, failure: null}),
+        messageQueued({
+          id: createUuid(),
+          toId: playerId,
+          toName: selectCachedPlayer(getState(), playerId)?.displayName,
+          body,
+          failure: null,
+        }),
       );
     }
   };

@@ -1,6 +1,6 @@
 import {api} from 'data/api';
 import {receiveInboxEvent} from 'data/notifications/receiveInboxEvent';
-import {connectionRestored} from 'data/outbox/slice';
+import {connectionFailuresRetried} from 'data/outbox/slice';
 import {selectIsForeground, selectIsOnline} from 'data/redux/device';
 import type {AppStore, RootState} from 'data/redux/store';
 import {watchState} from 'data/redux/watchState';
@@ -26,7 +26,7 @@ export function startRealtime(
   const handlers: InboxSocketHandlers = {
     onReady() {
       dispatch(api.util.invalidateTags(['Inbox', 'Invites', 'Messages']));
-      dispatch(connectionRestored());
+      dispatch(connectionFailuresRetried());
     },
     onEvent: event => dispatch(receiveInboxEvent(event)),
     onSessionEnd: () => dispatch(sessionExpired()),

@@ -5,7 +5,7 @@ import {
 import type {Reducer, UnknownAction} from '@reduxjs/toolkit';
 import {api} from 'data/api';
 import {contactsReducer, contactsSchema} from 'data/community/contacts';
-import {visibleThreadReducer} from 'data/notifications/visibleThread';
+import {visibleContentReducer} from 'data/notifications/visibleContent';
 import {outboxReducer, outboxSchema} from 'data/outbox/slice';
 import {sessionReducer} from 'data/session/slice';
 import type {AccountStorage} from 'data/storage/AccountStorage';
@@ -58,7 +58,7 @@ function createReducers(storage: AccountStorage) {
       venueCacheReducer,
       venueCacheSchema,
     ),
-    visibleThread: visibleThreadReducer,
+    visibleContent: visibleContentReducer,
   };
 }
 

@@ -1,7 +1,7 @@
 import type {community as english} from '../en/community';
 
 export const community: typeof english = {
-  offlineMessage: 'Neues lädt, sobald du wieder online bist.',
+  offlineMessage: 'Neues siehst du, sobald du wieder online bist.',
   tooLong: 'Höchstens %{count} Zeichen sind erlaubt.',
   ownName: '%{name} (du)',
   findPlayers: 'Spieler finden',
@@ -16,7 +16,7 @@ export const community: typeof english = {
     },
     empty: {
       title: 'Keine Mitspieler in der Nähe',
-      message: 'Such weiter weg oder bei einem Club.',
+      message: 'Erweitere die Suche oder frag im Club.',
       widenSearch: 'Im Umkreis von %{radius} suchen',
       findVenue: 'Club finden',
     },
@@ -24,7 +24,7 @@ export const community: typeof english = {
       'Lege einen Heimclub oder eine Gegend fest, damit andere dich finden.',
     setLocation: 'Festlegen',
     hidden: 'Du bist nicht offen für Spiele, daher sieht dich hier niemand.',
-    showMe: 'Ändern',
+    changeListing: 'Ändern',
   },
   player: {
     title: 'Spielerprofil',
@@ -56,11 +56,14 @@ export const community: typeof english = {
   invite: {
     accept: 'Annehmen',
     acceptOpen: 'Einladung annehmen',
-    accepted: 'Das Spiel steht. Du startest das Match in deinem Postfach.',
+    accepted: 'Das Spiel steht. Starte das Match über dein Postfach.',
     declineTitle: 'Einladung ablehnen?',
-    declineMessage: '%{name} sieht, dass du nicht kannst.',
+    declineMessage:
+      '%{name} wird nicht benachrichtigt. Schreib am besten kurz, dass du nicht kannst.',
     declined: 'Einladung abgelehnt.',
     startMatch: 'Starten',
+    resumeMatch: 'Fortsetzen',
+    openVenue: 'Clubseite öffnen',
     keep: 'Behalten',
     cancelShort: 'Absagen',
     cancelInvite: {
@@ -135,6 +138,14 @@ export const community: typeof english = {
       one: '1 ungelesene Nachricht',
       other: '%{count} ungelesene Nachrichten',
     },
+    notificationsOff: {
+      label: 'Mitteilungen aus',
+      title: 'Mitteilungen einschalten?',
+      message:
+        'Ohne sie siehst du neue Nachrichten, Einladungen und Ergebnisse erst, wenn du Framecall öffnest.',
+      openSettings: 'Handy-Einstellungen öffnen',
+      dismiss: 'Nicht jetzt',
+    },
     signedOut: {
       title: 'Verabrede dein nächstes Spiel',
       message:
@@ -170,7 +181,7 @@ export const community: typeof english = {
     send: 'Senden',
     states: {sending: 'Wird gesendet …', sent: 'Gesendet', read: 'Gelesen'},
     failures: {
-      connection: 'Nicht gesendet. Prüfe deine Verbindung.',
+      connection: 'Wird gesendet, sobald du wieder online bist.',
       rateLimit:
         'Nicht gesendet. Du hast das Stundenlimit erreicht. Versuche es um %{time} Uhr wieder.',
       recipientUnavailable:
@@ -221,7 +232,7 @@ export const community: typeof english = {
     },
     topic: {
       title: 'Bleib beim Snooker',
-      text: 'Kein Spam, keine Werbung oder Wetten.',
+      text: 'Kein Spam, keine Werbung, keine Wetten.',
     },
     honesty: {
       title: 'Sei ehrlich',

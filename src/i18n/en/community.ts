@@ -20,7 +20,7 @@ export const community = {
     locationNeeded: 'Set a home venue or an area so that players can find you.',
     setLocation: 'Set now',
     hidden: "You aren't open to play, so others don't see you here.",
-    showMe: 'Change',
+    changeListing: 'Change',
   },
   player: {
     title: 'Player',
@@ -53,9 +53,11 @@ export const community = {
     acceptOpen: 'Accept invite',
     accepted: 'Game on. You can start the match from your Inbox.',
     declineTitle: 'Decline this invitation?',
-    declineMessage: "%{name} will see that you can't make it.",
+    declineMessage: '%{name} gets no notification, so a short note helps.',
     declined: 'Invitation declined.',
     startMatch: 'Start match',
+    resumeMatch: 'Resume',
+    openVenue: 'Open club page',
     keep: 'Keep it',
     cancelShort: 'Cancel',
     cancelInvite: {
@@ -127,6 +129,14 @@ export const community = {
     ownMessage: 'You: %{body}',
     notSent: 'Note not sent',
     unreadCount: {one: '1 unread note', other: '%{count} unread notes'},
+    notificationsOff: {
+      label: 'Notifications off',
+      title: 'Turn on notifications?',
+      message:
+        'Without them, you only see new notes, invitations and results when you open Framecall.',
+      openSettings: 'Open phone settings',
+      dismiss: 'Not now',
+    },
     signedOut: {
       title: 'Arrange your next game',
       message: 'Sign in to swap notes, invitations and results with players.',
@@ -147,7 +157,8 @@ export const community = {
     confirm: 'Confirm',
     confirmed: 'The match is in your record.',
     declineTitle: 'Decline this result?',
-    declineMessage: "It won't join your record, and it can't be sent again.",
+    declineMessage:
+      "It won't be added to your record, and it can't be sent again.",
     declined: 'Result declined.',
   },
   thread: {
@@ -159,7 +170,7 @@ export const community = {
     send: 'Send',
     states: {sending: 'Sending…', sent: 'Sent', read: 'Read'},
     failures: {
-      connection: 'Not sent. Check your connection.',
+      connection: 'Not sent yet. It goes out when you reconnect.',
       rateLimit:
         "Not sent. You've reached the hourly limit. Try again at %{time}.",
       recipientUnavailable: "Not sent. This player can't be contacted.",
@@ -198,9 +209,9 @@ export const community = {
   },
   rules: {
     title: 'Community rules',
-    heading: 'Play it like a frame',
+    heading: 'Table manners',
     introduction:
-      'Snooker players call their own fouls. Bring the same manners here.',
+      'Snooker players call their own fouls. Bring the same spirit here.',
     firstPost: 'Please accept these before your first post.',
     respect: {
       title: 'Show respect',

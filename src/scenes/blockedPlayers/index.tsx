@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
+import {ExpandableList} from 'components/ExpandableList';
 import {Header} from 'components/Header';
 import {ListGroup} from 'components/ListGroup';
 import {LoadFailureBanner, ScreenFallback} from 'components/LoadState';
@@ -39,11 +40,15 @@ export function BlockedPlayersScene({
       <>
         <LoadFailureBanner status={status} onRetry={refresh} />
         <Text color="textSecondary">{t('community.block.explanation')}</Text>
-        <ListGroup>
-          {players.map(player => (
-            <BlockedPlayerRow key={player.id} player={player} />
-          ))}
-        </ListGroup>
+        <ExpandableList rows={players} initialRowCount={12}>
+          {visiblePlayers => (
+            <ListGroup>
+              {visiblePlayers.map(player => (
+                <BlockedPlayerRow key={player.id} player={player} />
+              ))}
+            </ListGroup>
+          )}
+        </ExpandableList>
       </>
     );
   }

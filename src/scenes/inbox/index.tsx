@@ -4,12 +4,18 @@ import {SignedOutState} from 'components/SignedOutState';
 import {TabHeader} from 'components/TabHeader';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
+import {NotificationsOffButton} from './parts/NotificationsOffButton';
 import {SignedInInbox} from './SignedInInbox';
 
 export function InboxScene(): ReactElement {
   const {t} = useTranslation();
   const {status} = useSession();
-  const header = <TabHeader title={t('common.tabs.inbox')} />;
+  const header = (
+    <TabHeader
+      title={t('common.tabs.inbox')}
+      actions={<NotificationsOffButton />}
+    />
+  );
 
   if (status === 'signedIn') {
     return <SignedInInbox header={header} />;

@@ -88,15 +88,30 @@ test('a refused invite keeps its message', async () => {
   expect(screen.getByTestId('invite-message')).toHaveDisplayValue('Rematch?');
 });
 
-test('a second attempt after a lost response creates one invite', async () => {
-  await renderForm({recipient: JO});
-  api.interceptResponse = () => 'drop';
-  await pressControls('send-invite');
-  await screen.findByTestId('submit-error');
-  api.interceptResponse = null;
+describe('after a lost response', () => {
+  beforeEach(async () => {
+    await renderForm({recipient: JO});
+    api.interceptResponse = () => 'drop';
+    await pressControls('send-invite');
+    await screen.findByTestId('submit-error');
+    api.interceptResponse = null;
+  });
 
-  await pressControls('send-invite');
+  test('a second attempt creates one invite', async () => {
+    await pressControls('send-invite');
 
-  await screen.findByText('Invitation sent.');
-  expect(api.state.invites.size).toBe(1);
+    await screen.findByText('Invitation sent.');
+    expect(api.state.invites.size).toBe(1);
+  });
+
+  test('an edit reaches the recipient', async () => {
+    await fillField('invite-message', 'Make it Friday');
+
+    await pressControls('send-invite');
+
+    await screen.findByText('Invitation sent.');
+    expect([...api.state.invites.values()].at(-1)?.message).toBe(
+      'Make it Friday',
+    );
+  });
 });

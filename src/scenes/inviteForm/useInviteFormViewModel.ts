@@ -1,10 +1,11 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
-import {v4 as createUuid} from 'uuid';
+import {v4 as createUuid, v5 as deriveUuid} from 'uuid';
 import {useEnsureRulesAccepted} from 'components/RulesSheet';
 import {useToast} from 'components/Toast';
 import {useCreateInviteMutation} from 'data/api';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {selectIsOnline} from 'data/redux/device';
 import {useAppSelector} from 'data/redux/hooks';
 import {
@@ -39,8 +40,7 @@ export function useInviteFormViewModel({
   const showToast = useToast();
   const ensureRulesAccepted = useEnsureRulesAccepted();
   const [createInvite] = useCreateInviteMutation();
-  // Each attempt has the same ID, so a lost response causes no second invite.
-  const [inviteId] = useState(() => createUuid());
+  const [formId] = useState(() => createUuid());
   const recipient = 'recipient' in params ? params.recipient : undefined;
   const kind = recipient ? 'direct' : 'open';
 
@@ -60,17 +60,17 @@ export function useInviteFormViewModel({
       return;
     }
     const {start, end} = getInviteWindow(kind, values);
-    const {error} = await createInvite({
-      inviteInput: {
-        id: inviteId,
-        toId: recipient?.id,
-        venueId: values.venue?.id,
-        start: start.toISOString(),
-        // The server sets the end of a direct invite.
-        end: kind === 'open' ? end.toISOString() : undefined,
-        message: values.message,
-      },
-    });
+    const fields = {
+      toId: recipient?.id,
+      venueId: values.venue?.id,
+      start: start.toISOString(),
+      // The server sets the end of a direct invite.
+      end: kind === 'open' ? end.toISOString() : undefined,
+      message: values.message,
+    };
+    // The server ignores a repeated ID, so only an unchanged retry may repeat it.
+    const id = deriveUuid(JSON.stringify(fields), formId);
+    const {error} = await createInvite({inviteInput: {id, ...fields}});
     if (error) {
       form.setError('root', {message: getErrorMessage(error, t)});
       return;
@@ -81,6 +81,8 @@ export function useInviteFormViewModel({
       navigation.goBack();
     }
   }
+
+  const submitForm = useSingleFlight(() => form.handleSubmit(sendInvite)());
 
   return {
     kind,
@@ -94,6 +96,6 @@ export function useInviteFormViewModel({
         void form.trigger(['day', 'startTime', 'endTime']);
       }
     },
-    submitForm: () => form.handleSubmit(sendInvite)(),
+    submitForm,
   };
 }

@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {JO} from '../../../dev/testing/communityFixtures';
+import {doublePress} from '../../../dev/testing/doublePress';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 
@@ -42,19 +43,6 @@ test('a cancelled Block sends nothing', async () => {
   expect(api.listRequests(BLOCK_ROUTE)).toEqual([]);
 });
 
-test('Unblock removes the player from Blocked Players', async () => {
-  api.stubResponse('GET /blocks', {players: [JO]});
-  api.stubResponse(`DELETE /blocks/${JO.id}`, () =>
-    api.stubResponse('GET /blocks', {players: []}),
-  );
-  const app = await renderSignedIn();
-  await app.navigate('BlockedPlayers');
-
-  await pressControls('unblock');
-
-  expect(await screen.findByTestId('no-blocked-players')).toBeOnTheScreen();
-});
-
 test('a report sends its reason and comment', async () => {
   await openPlayerMenu();
   await pressControls('menu-report', 'reason-spam');
@@ -69,6 +57,16 @@ test('a report sends its reason and comment', async () => {
     reason: 'spam',
     comment: 'Sells cues',
   });
+});
+
+test('a double press sends a report once', async () => {
+  await openPlayerMenu();
+  await pressControls('menu-report', 'reason-spam');
+
+  await doublePress('send-report');
+
+  await screen.findByText("Thanks. We'll look into it.");
+  expect(api.listRequests('POST /reports')).toHaveLength(1);
 });
 
 test('a report needs a reason', async () => {

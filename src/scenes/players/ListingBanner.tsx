@@ -20,7 +20,7 @@ export function ListingBanner(): ReactElement | null {
         testID="not-listed"
         icon="eye-off-outline"
         message={t('community.players.hidden')}
-        action={{...editProfile, label: t('community.players.showMe')}}
+        action={{...editProfile, label: t('community.players.changeListing')}}
       />
     );
   }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {LoadFailureBanner, ScreenFallback} from 'components/LoadState';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {PagedList} from 'components/PagedList';
+import {useReloadOnFocus} from 'components/PagedList/useReloadOnFocus';
 import {PlayerRow} from 'components/PlayerRow';
 import {SearchArea} from 'components/SearchArea';
 import {SectionLabel} from 'components/SectionLabel';
@@ -28,6 +29,7 @@ export function PlayerDirectory(): ReactElement {
   const {t} = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
   const search = useNearbyPlayers();
+  useReloadOnFocus(search.reload);
 
   return (
     <PagedList

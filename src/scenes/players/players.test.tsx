@@ -61,6 +61,17 @@ test('an area without players offers a wider search', async () => {
   expect(await screen.findByText('Jo')).toBeOnTheScreen();
 });
 
+test('returning to the tab lists a player who has become open to play', async () => {
+  await renderPlayers();
+  await searchPostcode('S1');
+  await screen.findByText('No open players nearby');
+  makeJoOpenToPlay(2);
+
+  await pressControls('tab-play', 'tab-players');
+
+  expect(await screen.findByText('Jo')).toBeOnTheScreen();
+});
+
 test('a player who is on two pages is listed once', async () => {
   const jo = {...JO, skill: 'club'};
   const sam = {...jo, id: 'sam', displayName: 'Sam'};

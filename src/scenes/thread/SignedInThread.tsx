@@ -18,7 +18,8 @@ export function SignedInThread({playerId}: {playerId: string}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const listRef = useRef<FlashListRef<ThreadItem>>(null);
-  const {player, items, paging, isUnavailable} = useThreadViewModel(playerId);
+  const {player, hasLoaded, items, paging, isUnavailable} =
+    useThreadViewModel(playerId);
   const {status, reload} = paging;
   const hasList = items.length > 0 && status !== 'loading';
 
@@ -26,7 +27,7 @@ export function SignedInThread({playerId}: {playerId: string}): ReactElement {
     if (hasList) {
       return <ThreadList ref={listRef} items={items} paging={paging} />;
     }
-    if (!player) {
+    if (!hasLoaded || !player) {
       return (
         <ScreenFallback
           status={status}
@@ -61,7 +62,7 @@ export function SignedInThread({playerId}: {playerId: string}): ReactElement {
       header={
         <>
           <ThreadHeader player={player} />
-          {(hasList || player) && (
+          {(hasList || hasLoaded) && (
             <LoadFailureBanner status={status} onRetry={reload} />
           )}
         </>

@@ -214,3 +214,11 @@ test('the thread of a deleted player says so', async () => {
     screen.getByText('This player is no longer available'),
   ).toBeOnTheScreen();
 });
+
+test('a thread that fails to load still names a known player', async () => {
+  api.stubError(THREAD_ROUTE, 503, 'unavailable');
+
+  await renderThread();
+
+  expect(await screen.findByTestId('thread-player')).toHaveTextContent(/Jo/);
+});

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {api} from 'data/api';
-import {threadHidden, threadShown} from 'data/notifications/visibleThread';
+import {threadHidden, threadShown} from 'data/notifications/visibleContent';
 import {selectIsOnline} from 'data/redux/device';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {useIsVisible} from 'navigation/useIsVisible';

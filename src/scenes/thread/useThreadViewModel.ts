@@ -2,6 +2,7 @@ import {useMemo} from 'react';
 import {toApiError, type PlayerReference} from 'data/api';
 import {usePaging, type Paging} from 'data/api/paging';
 import {useThreadPagesInfiniteQuery} from 'data/community/pagedEndpoints';
+import {selectCachedPlayer} from 'data/community/selectors';
 import {selectPendingResults} from 'data/community/sharedResults';
 import {selectUnsentMessages} from 'data/outbox';
 import {useAppSelector} from 'data/redux/hooks';
@@ -9,8 +10,9 @@ import {listThreadItems, type ThreadItem} from './threadItems';
 import {useThreadPresence} from './useThreadPresence';
 
 interface ThreadViewModel {
-  /** Undefined until the first page has loaded. */
+  /** Can be undefined until `hasLoaded` is true. */
   player: PlayerReference | undefined;
+  hasLoaded: boolean;
   items: ThreadItem[];
   /** Each further page holds older messages. */
   paging: Paging;
@@ -22,6 +24,7 @@ export function useThreadViewModel(playerId: string): ThreadViewModel {
   const query = useThreadPagesInfiniteQuery(playerId, {
     refetchOnMountOrArgChange: true,
   });
+  const player = useAppSelector(state => selectCachedPlayer(state, playerId));
   const unsentMessages = useAppSelector(selectUnsentMessages);
   const pendingResults = useAppSelector(selectPendingResults);
   const pages = query.currentData?.pages;
@@ -42,7 +45,8 @@ export function useThreadViewModel(playerId: string): ThreadViewModel {
   useThreadPresence(playerId, latestUnread?.id);
 
   return {
-    player: pages?.[0].player,
+    player,
+    hasLoaded: pages !== undefined,
     items,
     paging: usePaging(query),
     isUnavailable: errorCode === 'not_found' || errorCode === 'invalid_request',

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
+import {ExpandableList} from 'components/ExpandableList';
 import {InviteCard} from 'components/InviteCard';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
@@ -50,9 +51,13 @@ export function OpenInvites({
           />
         </ListGroup>
       )}
-      {invites?.map(invite => (
-        <InviteCard key={invite.id} invite={invite} context="venuePage" />
-      ))}
+      <ExpandableList rows={invites ?? []}>
+        {visibleInvites =>
+          visibleInvites.map(invite => (
+            <InviteCard key={invite.id} invite={invite} context="venuePage" />
+          ))
+        }
+      </ExpandableList>
     </>
   );
 }

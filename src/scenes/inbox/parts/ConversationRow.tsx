@@ -4,14 +4,14 @@ import {Avatar} from 'components/Avatar';
 import {Badge} from 'components/Badge';
 import {ListRow} from 'components/ListRow';
 import {Text} from 'components/Text';
-import type {Conversation} from 'data/api';
 import {selectHasFailedMessage} from 'data/outbox';
 import {useAppSelector} from 'data/redux/hooks';
 import {useTranslation} from 'i18n';
 import {useTimeFormat} from 'i18n/timeFormat';
+import type {ListedConversation} from '../useInboxViewModel';
 
 interface ConversationProps {
-  conversation: Conversation;
+  conversation: ListedConversation;
 }
 
 function Preview({
@@ -21,15 +21,15 @@ function Preview({
   const hasFailedMessage = useAppSelector(state =>
     selectHasFailedMessage(state, player.id),
   );
-  const {body, fromId} = lastMessage;
 
-  if (hasFailedMessage) {
+  if (hasFailedMessage || !lastMessage) {
     return (
       <Text variant="caption" color="alert">
         {t('community.inbox.notSent')}
       </Text>
     );
   }
+  const {body, fromId} = lastMessage;
   return (
     <Text
       variant="caption"
@@ -63,7 +63,7 @@ export function ConversationRow({
           />
         ) : (
           <Text variant="caption" color="textSecondary">
-            {formatRecency(lastMessage.sentAt)}
+            {lastMessage && formatRecency(lastMessage.sentAt)}
           </Text>
         )
       }

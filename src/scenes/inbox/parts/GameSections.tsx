@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {ExpandableList} from 'components/ExpandableList';
 import {InviteCard} from 'components/InviteCard';
 import {ListGroup} from 'components/ListGroup';
 import {SectionLabel} from 'components/SectionLabel';
@@ -21,11 +22,15 @@ function InviteRowSection({
   return (
     <>
       <SectionLabel>{label}</SectionLabel>
-      <ListGroup>
-        {invites.map(invite => (
-          <InviteRow key={invite.id} invite={invite} />
-        ))}
-      </ListGroup>
+      <ExpandableList rows={invites}>
+        {visibleInvites => (
+          <ListGroup>
+            {visibleInvites.map(invite => (
+              <InviteRow key={invite.id} invite={invite} />
+            ))}
+          </ListGroup>
+        )}
+      </ExpandableList>
     </>
   );
 }
@@ -42,15 +47,23 @@ export function GameSections({
       {receivedInvites.length > 0 && (
         <SectionLabel>{t('community.inbox.invitations')}</SectionLabel>
       )}
-      {receivedInvites.map(invite => (
-        <InviteCard key={invite.id} invite={invite} context="inbox" />
-      ))}
+      <ExpandableList rows={receivedInvites}>
+        {invites =>
+          invites.map(invite => (
+            <InviteCard key={invite.id} invite={invite} context="inbox" />
+          ))
+        }
+      </ExpandableList>
       {sharedResults.length > 0 && (
         <SectionLabel>{t('community.inbox.results')}</SectionLabel>
       )}
-      {sharedResults.map(result => (
-        <SharedResultCard key={result.id} result={result} />
-      ))}
+      <ExpandableList rows={sharedResults}>
+        {results =>
+          results.map(result => (
+            <SharedResultCard key={result.id} result={result} />
+          ))
+        }
+      </ExpandableList>
       <InviteRowSection
         label={t('community.inbox.upcomingGames')}
         invites={upcomingGames}

@@ -34,8 +34,13 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
   const {t, language} = useTranslation();
   const {formatTime} = useTimeFormat();
   const navigation = useNavigation();
-  const {opponent, isCancelling, requestCancellation, startMatch} =
-    useInviteActions(invite);
+  const {
+    opponent,
+    isBeingPlayed,
+    isCancelling,
+    requestCancellation,
+    openMatch,
+  } = useInviteActions(invite);
   const {start, venue} = invite;
   const isAccepted = invite.status === 'accepted';
   const name = opponent?.displayName ?? t('community.inbox.openInvite');
@@ -66,8 +71,12 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
           <Button
             testID="start-game"
             size="small"
-            label={t('community.invite.startMatch')}
-            onPress={startMatch}
+            label={t(
+              isBeingPlayed
+                ? 'community.invite.resumeMatch'
+                : 'community.invite.startMatch',
+            )}
+            onPress={openMatch}
           />
         ) : (
           <Button
