@@ -61,8 +61,8 @@ type importRun struct {
 }
 
 func (r importRun) importRecord(record Record) (Result, error) {
-	if record.Err != nil {
-		return newResult(record, Skipped, describeError(record.Err)), nil
+	if err := record.Err; err != nil {
+		return newResult(record, Skipped, describeError(err)), nil
 	}
 
 	existing, isLinked := r.directory.venuesBySourceID[record.SourceID]

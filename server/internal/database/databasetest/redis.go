@@ -47,8 +47,8 @@ func DeleteRedisKeys(tb testing.TB, client *redis.Client, namespace string) {
 	tb.Helper()
 	ctx := context.Background()
 	keys := client.Scan(ctx, 0, "*"+namespace+"*", scanPageSize).Iterator()
-	for keys.Next(ctx) {
-		require.NoError(tb, client.Del(ctx, keys.Val()).Err())
+	for key := range keys.Vals(ctx) {
+		require.NoError(tb, client.Del(ctx, key).Err())
 	}
 	require.NoError(tb, keys.Err())
 	require.NoError(tb, client.SRem(ctx, "asynq:queues", namespace).Err())
