@@ -74,6 +74,15 @@ test('a sheet opens again after a tap outside has closed it', async ({
   await expect(page.getByTestId('guest-name')).toBeInViewport();
 });
 
+test("Enter in a guest's name moves on to the opponent", async ({page}) => {
+  await openAsGuest(page);
+  await page.getByTestId('new-match').click();
+
+  await page.getByTestId('owner-name').press('Enter');
+
+  await expect(page.getByTestId('opponent-name')).toBeFocused();
+});
+
 test('signing out returns to Sign-in', async ({page}) => {
   await openSignedIn(page, await createAccount());
   await page.getByTestId('open-settings').click();

@@ -1,10 +1,7 @@
-import type {Page} from '@playwright/test';
 import {applyOffset} from 'domain/geography/offset';
-import type {Account} from '../dev/stack/apiClient';
-import {openSignedIn} from './support/accounts';
 import {createPlayerWithBreak} from './support/breakBoard';
-import {createMember} from './support/community';
 import {expect, test} from './support/fixtures';
+import {openVenuesTab} from './support/openVenuesTab';
 import {
   createRandomPosition,
   createVenue,
@@ -12,13 +9,6 @@ import {
   searchPosition,
   searchPostcode,
 } from './support/venues';
-
-async function openVenuesTab(page: Page): Promise<Account> {
-  const account = await createMember();
-  await openSignedIn(page, account);
-  await page.getByTestId('tab-venues').click();
-  return account;
-}
 
 test('check 9: with location denied, a postcode centers the map and lists venues', async ({
   page,

@@ -7,6 +7,8 @@ import {
   openSignedIn,
   submitSignIn,
 } from '../support/accounts';
+import {expect} from '../support/fixtures';
+import {suspendRequest} from '../support/requestFaults';
 import {defineScreenState} from '../support/screenStates';
 
 async function requestCode(page: Page, email = createUniqueEmail()) {
@@ -38,7 +40,10 @@ defineScreenState('sign-in', async page => {
   await page.getByTestId('email').waitFor();
 });
 
-defineScreenState('sign-in-invalid-email', page => requestCode(page, 'alex@'));
+defineScreenState('sign-in-invalid-email', async page => {
+  await requestCode(page, 'alex@');
+  await page.getByRole('alert').first().waitFor();
+});
 
 defineScreenState('sign-in-offline', async page => {
   await page.goto('/');
@@ -49,13 +54,15 @@ defineScreenState('sign-in-offline', async page => {
 });
 
 defineScreenState('sign-in-submitting', async page => {
-  await page.route('**/auth/code', () => {});
+  await page.route('**/auth/code', suspendRequest);
   await requestCode(page, 'alex@example.com');
+  await expect(page.getByTestId('send-code')).toBeDisabled();
 });
 
 defineScreenState('sign-in-from-guest', async page => {
   await openGuestSettings(page);
   await page.getByTestId('settings-sign-in').click();
+  await page.getByTestId('email').waitFor();
 });
 
 defineScreenState('sign-in-expired', async page => {
@@ -84,6 +91,23 @@ defineScreenState('profile-setup-invalid', async page => {
   await page.getByTestId('display-name').fill('A');
   await page.getByTestId('open-to-play').click();
   await page.getByTestId('save-profile').click();
+  await page.getByRole('alert').first().waitFor();
+});
+
+defineScreenState('profile-setup-submitting', async page => {
+  await openProfileSetup(page);
+  await page.route('**/me', suspendRequest);
+  await page.getByTestId('display-name').fill(LONGEST_OWNER_NAME);
+  await page.getByTestId('save-profile').click();
+  await expect(page.getByTestId('save-profile')).toBeDisabled();
+});
+
+defineScreenState('profile-area-denied', async page => {
+  await page.context().grantPermissions([]);
+  await openProfileSetup(page);
+  await page.getByTestId('area').click();
+  await page.getByTestId('locate-area').click();
+  await page.getByTestId('location-failure').waitFor();
 });
 
 defineScreenState('profile-area-ambiguous', async page => {
@@ -91,6 +115,7 @@ defineScreenState('profile-area-ambiguous', async page => {
   await page.getByTestId('area').click();
   await page.getByTestId('area-postcode').fill('10115');
   await page.getByTestId('find-area').click();
+  await page.getByTestId('area-DE').waitFor();
 });
 
 defineScreenState('profile-edit-offline', async page => {
@@ -107,6 +132,7 @@ defineScreenState('settings-guest-name', async page => {
   await openGuestSettings(page);
   await page.getByTestId('edit-guest-name').click();
   await page.getByTestId('save-guest-name').click();
+  await page.getByRole('alert').first().waitFor();
 });
 
 defineScreenState('settings', openAccountSettings);
@@ -119,6 +145,7 @@ defineScreenState('settings-end', async page => {
 defineScreenState('settings-delete-account', async page => {
   await openAccountSettings(page);
   await page.getByTestId('delete-account').click();
+  await page.getByTestId('dialog').waitFor();
 });
 
 defineScreenState('about', async page => {

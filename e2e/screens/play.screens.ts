@@ -10,6 +10,7 @@ import {
   openAsGuest,
   openSignedIn,
 } from '../support/accounts';
+import {clickControls, clickShots, startGuestMatch} from '../support/scoring';
 import {defineScreenState} from '../support/screenStates';
 
 const WIN = `${'1 7 '.repeat(7)} WIN_A | WIN_A`;
@@ -28,10 +29,9 @@ async function fillLongestNames(page: Page) {
 
 async function scoreAndReturnToPlay(page: Page) {
   await page.getByTestId('start-match').click();
-  for (const value of [1, 7, 1, 6]) {
-    await page.getByTestId(`ball-${value}`).click();
-  }
+  await clickShots(page, '1 7 1 6');
   await page.getByTestId('back').click();
+  await page.getByTestId('resume-match').waitFor();
 }
 
 defineScreenState('play-empty', openAsGuest);
@@ -66,6 +66,14 @@ defineScreenState('play-first-match', async page => {
   await scoreAndReturnToPlay(page);
 });
 
+defineScreenState('play-unsaved-result', async page => {
+  await startGuestMatch(page, {bestOf: 1});
+  await clickShots(page, '1 7 WIN_A');
+  await page.getByTestId('save-match').waitFor();
+  await clickControls(page, 'back', 'back');
+  await page.getByTestId('resume-match').waitFor();
+});
+
 defineScreenState('play-other-phone', async page => {
   const account = await createAccount();
   await account.api.put(
@@ -85,11 +93,13 @@ defineScreenState('new-match', async page => {
 defineScreenState('new-match-invalid', async page => {
   await openNewMatch(page);
   await page.getByTestId('start-match').click();
+  await page.getByRole('alert').first().waitFor();
 });
 
 defineScreenState('new-match-long', async page => {
   await fillLongestNames(page);
   await page.getByTestId('best-of-more').click();
+  await page.getByTestId('frame-count').waitFor();
 });
 
 defineScreenState('new-match-handicap', async page => {
@@ -97,6 +107,7 @@ defineScreenState('new-match-handicap', async page => {
   await page.getByTestId('handicap').click();
   await page.getByTestId('handicap-points').fill('101');
   await page.getByTestId('save-handicap').click();
+  await page.getByRole('alert').first().waitFor();
 });
 
 defineScreenState('new-match-replace', async page => {
@@ -105,6 +116,7 @@ defineScreenState('new-match-replace', async page => {
   await page.getByTestId('new-match').click();
   await page.getByTestId('opponent-name').fill('Jo');
   await page.getByTestId('start-match').click();
+  await page.getByTestId('dialog').waitFor();
 });
 
 defineScreenState('storage-write-failure', async page => {

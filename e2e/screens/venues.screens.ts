@@ -1,37 +1,13 @@
 import type {Page, Route} from '@playwright/test';
 import {getSampleVenue} from '../../dev/sampleData/venues';
-import {
-  createAccount,
-  LONGEST_OPPONENT_NAME,
-  openAsGuest,
-  openSignedIn,
-} from '../support/accounts';
-import {createPlayerWithBreak} from '../support/breakBoard';
-import {createMember} from '../support/community';
+import {createAccount, openAsGuest, openSignedIn} from '../support/accounts';
 import {expectVisible} from '../support/expectVisible';
-import {expect} from '../support/fixtures';
+import {openVenuesTab} from '../support/openVenuesTab';
 import {failRequest, suspendRequest} from '../support/requestFaults';
 import {defineScreenState} from '../support/screenStates';
-import {
-  createVenue,
-  openVenuePage,
-  searchPosition,
-  searchPostcode,
-} from '../support/venues';
+import {createVenue, LONG_VENUE, searchPostcode} from '../support/venues';
 
 const SEARCH_URL = /\/venues\?/;
-const VENUE_URL = /\/venues\/[\w-]{36}$/;
-const LONG_VENUE = {
-  name: 'Billard- und Snookerfreunde Mönchengladbach-Rheydt 1987 e. V.',
-  address: 'Bürgermeister-Mustermann-Straße 147, Mönchengladbach',
-};
-
-async function openVenuesTab(page: Page) {
-  const account = await createMember();
-  await openSignedIn(page, account);
-  await page.getByTestId('tab-venues').click();
-  return account;
-}
 
 /** Defines the state that a search for `postcode` reaches once `testId` is visible. */
 function defineSearchState(
@@ -98,101 +74,11 @@ defineScreenState('venues-offline', async page => {
   await expectVisible(page, 'map-notice');
 });
 
-defineScreenState('venue-page-content', async page => {
-  const venue = await createVenue(await openVenuesTab(page), {
-    tables: 14,
-    phone: '406-555-0147',
-  });
-  await Promise.all([
-    createPlayerWithBreak(venue, LONGEST_OPPONENT_NAME, '1 7 '.repeat(13)),
-    createPlayerWithBreak(venue, 'Jo', '1 6 '.repeat(6)),
-  ]);
-  await openVenuePage(page, venue);
-  await page.getByTestId('played-here').click();
-  await page.getByTestId('toggle-home-venue').click();
-  await expectVisible(page, 'toast');
-  await expect(page.getByTestId('toast')).toBeHidden();
-});
-
-defineScreenState('venue-page-empty', async page => {
-  await openVenuePage(
-    page,
-    await createVenue(await openVenuesTab(page), LONG_VENUE),
-  );
-  await expectVisible(page, 'break-board');
-});
-
-defineScreenState('venue-page-error', async page => {
-  await page.route(/\/venues\/[\w-]{36}\//, failRequest);
-  await openVenuePage(page, await createVenue(await openVenuesTab(page)));
-  await expectVisible(page, 'retry-banner');
-});
-
-defineScreenState('venue-page-loading', async page => {
-  await page.route(/\/venues\/[\w-]{36}\//, suspendRequest);
-  await openVenuePage(page, await createVenue(await openVenuesTab(page)));
-  await expectVisible(page, 'skeleton');
-});
-
-defineScreenState('venue-page-offline', async page => {
-  await openVenuePage(page, await createVenue(await openVenuesTab(page)));
-  await page.context().setOffline(true);
-  await expectVisible(page, 'offline-banner');
-});
-
-defineScreenState('venue-page-removed', async page => {
-  await page.route(VENUE_URL, route =>
-    route.fulfill({status: 404, json: {code: 'not_found', message: ''}}),
-  );
-  await openVenuesTab(page);
-  await searchPostcode(page, 'S1');
-  await page.getByTestId('venue-row').first().click();
-  await expectVisible(page, 'empty-state');
-});
-
-defineScreenState('venue-page-missing-details', async page => {
-  await openVenuePage(page, await createVenue(await openVenuesTab(page)));
-  await page.getByTestId('add-details').click();
-  await page.getByTestId('venue-tables').fill('0');
-  await page.getByTestId('save-details').click();
-  await expect(page.getByRole('alert')).toBeVisible();
-});
-
-defineScreenState('venue-form-errors', async page => {
-  await openVenuesTab(page);
-  await page.getByTestId('add-venue').click();
-  await page.getByTestId('save-venue').click();
-  await expect(page.getByRole('alert')).toHaveCount(2);
-});
-
-defineScreenState('venue-form-edit', async page => {
-  await openVenuePage(
-    page,
-    await createVenue(await openVenuesTab(page), LONG_VENUE),
-  );
-  await page.getByTestId('venue-menu').click();
-  await page.getByTestId('menu-edit').click();
-  await expectVisible(page, 'editable-marker');
-});
-
-defineScreenState('venue-form-offline', async page => {
+defineScreenState('venues-offline-uncached', async page => {
   await openVenuesTab(page);
   await page.context().setOffline(true);
-  await page.getByTestId('add-venue').click();
-  await page.getByTestId('venue-name').fill('The Green Room');
   await searchPostcode(page, 'S1');
-  await page.getByTestId('save-venue').click();
-  await expectVisible(page, 'submit-error');
-});
-
-defineScreenState('venue-form-duplicate', async page => {
-  const venue = await createVenue(await openVenuesTab(page), LONG_VENUE);
-  await page.getByTestId('add-venue').click();
-  await page.getByTestId('venue-name').fill(venue.name);
-  await searchPosition(page, venue);
-  await expectVisible(page, 'editable-marker');
-  await page.getByTestId('save-venue').click();
-  await expectVisible(page, 'duplicate-warning');
+  await expectVisible(page, 'retry');
 });
 
 defineScreenState('venue-picker-signed-out', async page => {
@@ -209,4 +95,12 @@ defineScreenState('venue-picker-content', async page => {
   await page.getByTestId('venue-field').click();
   await searchPostcode(page, 'S1');
   await expectVisible(page, 'venue-row');
+});
+
+defineScreenState('venue-picker-empty', async page => {
+  await openSignedIn(page, await createAccount());
+  await page.getByTestId('new-match').click();
+  await page.getByTestId('venue-field').click();
+  await searchPostcode(page, 'IV27');
+  await expectVisible(page, 'no-venues');
 });

@@ -4,6 +4,11 @@ import type {Coordinates} from 'domain/geography/types';
 import type {Account} from '../../dev/stack/apiClient';
 import {expect} from './fixtures';
 
+export const LONG_VENUE = {
+  name: 'Billard- und Snookerfreunde Mönchengladbach-Rheydt 1987 e. V.',
+  address: 'Bürgermeister-Mustermann-Straße 147, Mönchengladbach',
+};
+
 /** A position in the western USA, far from the sample venues and from other tests' venues. */
 export function createRandomPosition(): Coordinates {
   return {lat: 34 + Math.random() * 14, lng: -117 + Math.random() * 16};

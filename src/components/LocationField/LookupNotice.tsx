@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
+import {useLinkFailureToast} from 'components/LinkFailureToast';
 import {formatDistrict} from 'domain/postcodes';
 import {useTranslation} from 'i18n';
 import {useServices} from 'services/context';
@@ -13,12 +14,14 @@ export function LookupNotice({
 }): ReactElement | null {
   const {t} = useTranslation();
   const {links} = useServices();
+  const showLinkFailure = useLinkFailureToast();
   const {failure, alternative} = lookup;
 
   if (failure) {
     const settingsAction = {
+      testID: 'open-app-settings',
       label: t('venues.location.openSettings'),
-      onPress: () => links.openAppSettings(),
+      onPress: () => links.openAppSettings().catch(showLinkFailure),
     };
     return (
       <Banner

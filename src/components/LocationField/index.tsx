@@ -9,14 +9,13 @@ import {LookupNotice} from './LookupNotice';
 import type {LocationLookup} from './useLocationLookup';
 
 export {getViewport} from './getViewport';
+export {LookupNotice} from './LookupNotice';
 export {useLocationLookup} from './useLocationLookup';
 
-interface LocationFieldProps {
-  location: SearchLocation | null;
-  lookup: LocationLookup;
-}
-
-function getLocationName(location: SearchLocation, t: Translate): string {
+export function getLocationName(
+  location: SearchLocation,
+  t: Translate,
+): string {
   switch (location.source) {
     case 'postcode':
       return location.label;
@@ -46,13 +45,15 @@ function LocateButton({lookup}: {lookup: LocationLookup}) {
   );
 }
 
-/** The postcode field with its GPS button. It shows the name of `location` until focused. */
+/** The postcode field with its GPS button. It shows the location's name until focused. */
 export function LocationField({
-  location,
   lookup,
-}: LocationFieldProps): ReactElement {
+}: {
+  lookup: LocationLookup;
+}): ReactElement {
   const {t} = useTranslation();
-  const {draft, setDraft} = lookup;
+  const {location, draft, setDraft, unknownPostcode} = lookup;
+  const locationName = location ? getLocationName(location, t) : '';
   return (
     <>
       <TextField
@@ -66,9 +67,9 @@ export function LocationField({
         autoComplete="postal-code"
         autoCorrect={false}
         returnKeyType="search"
-        value={draft ?? (location ? getLocationName(location, t) : '')}
+        value={draft ?? unknownPostcode ?? locationName}
         onChangeText={setDraft}
-        onFocus={() => setDraft(text => text ?? '')}
+        onFocus={() => setDraft(text => text ?? unknownPostcode ?? '')}
         onBlur={() => setDraft(text => text || null)}
         onSubmitEditing={lookup.submitPostcode}
         trailing={

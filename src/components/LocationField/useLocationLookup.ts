@@ -14,15 +14,19 @@ import {useServices} from 'services/context';
 import type {LocationFailure} from 'services/location';
 
 interface LookupState {
+  /** The location that the other fields apply to. */
+  location: SearchLocation | null;
   isLocating?: boolean;
   failure?: LocationFailure | 'unknownPostcode';
+  /** The submitted text, kept for correction. */
+  unknownPostcode?: string;
   /** Another country's district with the postcode that was entered. */
   alternative?: District | null;
 }
 
 export interface LocationLookup extends LookupState {
   inputRef: RefObject<TextInput | null>;
-  /** The postcode field's text, or null while it shows the location's name. */
+  /** The postcode field's unsubmitted text, or null if there is none. */
   draft: string | null;
   setDraft: Dispatch<SetStateAction<string | null>>;
   locateDevice: () => Promise<void>;
@@ -31,8 +35,17 @@ export interface LocationLookup extends LookupState {
   selectLocation: (location: SearchLocation) => void;
 }
 
-/** Finds a location by GPS or by postcode, and passes it to `onFound`. */
+function createDistrictLocation(district: District): SearchLocation {
+  return {
+    source: 'postcode',
+    center: district.center,
+    label: formatDistrict(district),
+  };
+}
+
+/** Finds a replacement for `location` by GPS or by postcode, and passes it to `onFound`. */
 export function useLocationLookup(
+  location: SearchLocation | null,
   onFound: (location: SearchLocation) => void,
 ): LocationLookup {
   const services = useServices();
@@ -40,27 +53,22 @@ export function useLocationLookup(
   const inputRef = useRef<TextInput>(null);
   const selectionCount = useRef(0);
   const [draft, setDraft] = useState<string | null>(null);
-  const [state, setState] = useState<LookupState>({});
+  const [state, setState] = useState<LookupState>({location});
 
-  function selectLocation(location: SearchLocation): void {
+  function selectLocation(
+    found: SearchLocation,
+    details?: Partial<LookupState>,
+  ): void {
     selectionCount.current += 1;
     setDraft(null);
-    setState({});
+    setState({...details, location: found});
     inputRef.current?.blur();
-    onFound(location);
-  }
-
-  function selectDistrict(district: District): void {
-    selectLocation({
-      source: 'postcode',
-      center: district.center,
-      label: formatDistrict(district),
-    });
+    onFound(found);
   }
 
   async function locateDevice(): Promise<void> {
     const initialSelectionCount = selectionCount.current;
-    setState({isLocating: true});
+    setState({location, isLocating: true});
     const result = await services.location.getPosition();
     // A postcode that was entered in the meantime supersedes the position.
     if (selectionCount.current !== initialSelectionCount) {
@@ -73,7 +81,7 @@ export function useLocationLookup(
         locatedAtMs: Date.now(),
       });
     } else {
-      setState({failure: result.status});
+      setState({location, failure: result.status});
       inputRef.current?.focus();
     }
   }
@@ -84,27 +92,26 @@ export function useLocationLookup(
     }
     const resolution = resolvePostcode(draft, country);
     if (resolution) {
-      selectDistrict(resolution.district);
-      setState({alternative: resolution.alternative});
+      const {district, alternative} = resolution;
+      selectLocation(createDistrictLocation(district), {alternative});
     } else {
-      selectLocation({
-        source: 'country',
-        center: COUNTRY_CENTERS[country],
-        country,
-      });
-      setDraft(draft);
-      setState({failure: 'unknownPostcode'});
+      selectLocation(
+        {source: 'country', center: COUNTRY_CENTERS[country], country},
+        {failure: 'unknownPostcode', unknownPostcode: draft},
+      );
     }
   }
 
   return {
-    ...state,
+    // `state` is obsolete once another screen has changed the shared location.
+    ...(state.location === location ? state : {location}),
     inputRef,
     draft,
     setDraft,
     locateDevice,
     submitPostcode,
-    selectDistrict,
+    selectDistrict: district =>
+      selectLocation(createDistrictLocation(district)),
     selectLocation,
   };
 }

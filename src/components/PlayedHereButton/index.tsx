@@ -1,9 +1,9 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {Button} from 'components/Button';
-import {useToast} from 'components/Toast';
+import {useRequestToast} from 'components/RequestToast';
 import {useConfirmVenueMutation} from 'data/api';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {useTranslation} from 'i18n';
-import {getErrorMessage} from 'i18n/errors';
 import {useServices} from 'services/context';
 
 interface PlayedHereButtonProps extends Pick<
@@ -22,26 +22,26 @@ export function PlayedHereButton({
 }: PlayedHereButtonProps): ReactElement {
   const {t} = useTranslation();
   const {haptics} = useServices();
-  const showToast = useToast();
+  const showOutcome = useRequestToast();
   const [confirmVenue, {isLoading}] = useConfirmVenueMutation();
 
-  async function handlePress(): Promise<void> {
-    const {error} = await confirmVenue({id: venueId});
-    if (error) {
-      showToast(getErrorMessage(error, t), 'warning');
-      return;
+  const sendConfirmation = useSingleFlight(async () => {
+    const isConfirmed = await showOutcome(
+      confirmVenue({id: venueId}).unwrap(),
+      t('venues.page.playedHereThanks'),
+    );
+    if (isConfirmed) {
+      haptics.trigger('success');
+      onConfirmed?.();
     }
-    haptics.trigger('success');
-    showToast(t('venues.page.playedHereThanks'), 'success');
-    onConfirmed?.();
-  }
+  });
 
   return (
     <Button
       testID="played-here"
       label={t('venues.page.playedHere')}
       loading={isLoading}
-      onPress={handlePress}
+      onPress={sendConfirmation}
       {...props}
     />
   );

@@ -80,6 +80,36 @@ test("an unknown postcode shows the map at the center of the user's country", as
   );
 });
 
+test('an unknown postcode stays in the field for correction', async () => {
+  await renderVenues(api);
+  await searchPostcode('ZZ99 9ZZ');
+
+  await act(async () => fireEvent(screen.getByTestId('postcode'), 'focus'));
+
+  expect(screen.getByTestId('postcode')).toHaveDisplayValue('ZZ99 9ZZ');
+});
+
+test("another screen's search replaces an unknown postcode", async () => {
+  const {dispatch} = await renderVenues(api);
+  await searchPostcode('ZZ99 9ZZ');
+
+  await dispatch(
+    setSearchLocation({source: 'postcode', center: S1_CENTER, label: 'S1'}),
+  );
+
+  expect(screen.getByTestId('postcode')).toHaveDisplayValue('S1');
+  expect(screen.queryByTestId('location-failure')).toBeNull();
+});
+
+test("a denied permission links to the phone's settings", async () => {
+  const {services} = await renderVenues(api);
+  services.location.result = {status: 'denied'};
+
+  await pressControls('use-my-location', 'open-app-settings');
+
+  expect(services.links.opened).toEqual([{kind: 'appSettings'}]);
+});
+
 test("five digits can be switched to the other country's district", async () => {
   await renderVenues(api, {country: 'DE'});
   await searchPostcode('10115');

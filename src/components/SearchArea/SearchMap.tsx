@@ -32,6 +32,7 @@ export function SearchMap({
     [location, radiusKm],
   );
   const [pan, setPan] = useState<{origin: MapViewport; center: Coordinates}>();
+  const isWholeCountry = location.source === 'country';
   const centerMarker: MapMarker = {
     id: 'center',
     position: location.center,
@@ -42,8 +43,8 @@ export function SearchMap({
     <AreaMap
       height={isCompact ? COMPACT_MAP_HEIGHT : MAP_HEIGHT}
       viewport={viewport}
-      showRadius={location.source !== 'country'}
-      markers={[centerMarker, ...markers]}
+      showRadius={!isWholeCountry}
+      markers={isWholeCountry ? markers : [centerMarker, ...markers]}
       onPan={center => setPan({origin: viewport, center})}>
       {pan?.origin === viewport && (
         <Button

@@ -36,7 +36,9 @@ export function SearchArea({
   const {location, radiusKm} = useAppSelector(selectSearchArea);
   const {units} = useAppSelector(selectSettings);
   const isForeground = useAppSelector(selectIsForeground);
-  const lookup = useLocationLookup(found => dispatch(setSearchLocation(found)));
+  const lookup = useLocationLookup(location, found =>
+    dispatch(setSearchLocation(found)),
+  );
   const needsMap = location?.source === 'country' || location?.source === 'map';
 
   useEffect(() => {
@@ -57,7 +59,7 @@ export function SearchArea({
       message={t('venues.location.promptMessage')}>
       <Button
         testID="use-my-location"
-        variant="accent"
+        variant={lookup.failure ? 'secondary' : 'accent'}
         icon="crosshairs-gps"
         label={t('venues.location.useGps')}
         loading={lookup.isLocating}
@@ -68,7 +70,7 @@ export function SearchArea({
 
   return (
     <>
-      <LocationField location={location} lookup={lookup} />
+      <LocationField lookup={lookup} />
       {location && (markers || needsMap) && (
         <SearchMap
           location={location}

@@ -13,6 +13,9 @@ import {joinDetails} from 'i18n/format';
 import {formatDistance} from 'i18n/formatDistance';
 import {colors, spacing} from 'theme';
 
+/** A longer name takes more than two lines at the title's size. */
+const MAX_TITLE_LENGTH = 36;
+
 interface VenueCardProps {
   venue: Venue;
   distanceKm?: number;
@@ -22,6 +25,7 @@ export function VenueCard({venue, distanceKm}: VenueCardProps): ReactElement {
   const {t, language} = useTranslation();
   const {units} = useAppSelector(selectSettings);
   const isHomeVenue = useAppSelector(selectUser)?.homeVenueId === venue.id;
+  const hasLongName = venue.name.length > MAX_TITLE_LENGTH;
   const details = joinDetails([
     venue.address,
     venue.tables !== undefined && t('venues.tableCount', {count: venue.tables}),
@@ -30,7 +34,10 @@ export function VenueCard({venue, distanceKm}: VenueCardProps): ReactElement {
 
   return (
     <Card testID="venue-card" variant="cloth" style={styles.card}>
-      <Text role="heading" variant="title" style={styles.name}>
+      <Text
+        role="heading"
+        variant="title"
+        style={hasLongName ? styles.longName : styles.name}>
         {venue.name}
       </Text>
       {details ? <Text color="textOnCloth">{details}</Text> : null}
@@ -54,6 +61,7 @@ export function VenueCard({venue, distanceKm}: VenueCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: {gap: spacing.xs},
   name: {fontSize: 25, lineHeight: 32},
+  longName: {fontSize: 20, lineHeight: 26},
   badges: {
     flexDirection: 'row',
     flexWrap: 'wrap',

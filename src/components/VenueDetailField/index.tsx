@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import {FormTextField} from 'components/FormTextField';
-import {VENUE_LIMITS} from 'domain/venue/venueSchema';
+import {VENUE_LIMITS, type VenueErrorCode} from 'domain/venue/venueSchema';
 import {useTranslation} from 'i18n';
 
 const INPUT_PROPS = {
@@ -29,6 +29,7 @@ export function VenueDetailField<Values extends FieldValues, Output>({
   const {t} = useTranslation();
   const {errors} = useFormState({control, name});
   const detail: keyof typeof INPUT_PROPS = name;
+  const errorCode = errors[name]?.message as VenueErrorCode | undefined;
   return (
     <FormTextField
       testID={`venue-${detail}`}
@@ -37,9 +38,8 @@ export function VenueDetailField<Values extends FieldValues, Output>({
       label={t(`venues.form.${detail}`)}
       placeholder={t(`venues.form.${detail}Placeholder`)}
       error={
-        errors[name]
-          ? t(`venues.form.errors.${detail}`, {count: VENUE_LIMITS[detail]})
-          : undefined
+        errorCode &&
+        t(`venues.form.errors.${errorCode}`, {count: VENUE_LIMITS[detail]})
       }
       // Autofill would offer the user's own name, address and number.
       autoComplete="off"

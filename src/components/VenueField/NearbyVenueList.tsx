@@ -22,7 +22,7 @@ export function NearbyVenueList({
       <VenueSearchBanner search={search} />
       {isEmpty && search.status === 'loading' && <SkeletonList rowCount={3} />}
       {isEmpty && search.status === 'ready' && (
-        <Banner message={t('venues.picker.empty')} />
+        <Banner testID="no-venues" message={t('venues.picker.empty')} />
       )}
       {!isEmpty && (
         <ListGroup>
@@ -37,7 +37,7 @@ export function NearbyVenueList({
       )}
       {search.hasMore && (
         <Button
-          label={t('venues.showMore')}
+          label={t('common.showMore')}
           loading={search.isLoadingMore}
           onPress={search.loadMore}
         />

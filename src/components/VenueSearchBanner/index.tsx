@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {RetryBanner} from 'components/RetryBanner';
+import {selectIsOnline} from 'data/redux/device';
+import {useAppSelector} from 'data/redux/hooks';
 import type {NearbyVenues} from 'data/venues/useNearbyVenues';
 import {useTranslation} from 'i18n';
 
@@ -11,7 +13,9 @@ export function VenueSearchBanner({
   search: NearbyVenues;
 }): ReactElement | null {
   const {t} = useTranslation();
-  if (search.status === 'offline') {
+  const isOnline = useAppSelector(selectIsOnline);
+  // Without a search location, the status is `idle` even when offline.
+  if (!isOnline || search.status === 'offline') {
     return (
       <OfflineBanner
         message={t(

@@ -20,12 +20,20 @@ test('a table count is read despite surrounding spaces', () => {
   expect(venueSchema.parse({...values, tables: ' 14 '}).tables).toBe(14);
 });
 
-test.each(['+44 (0)114 496 0147', '030/23125-123', '416.555.0147'])(
-  'accepts the phone number "%s"',
-  phone => {
-    expect(venueSchema.parse({...values, phone}).phone).toBe(phone);
-  },
-);
+test.each([
+  '+44 (0)114 496 0147',
+  '030/23125-123',
+  '416.555.0147',
+  '(+49) 30 23125123',
+])('accepts the phone number "%s"', phone => {
+  expect(venueSchema.parse({...values, phone}).phone).toBe(phone);
+});
+
+test('a pasted phone number loses its direction marks and typographic dashes', () => {
+  const phone = '\u202d(416)\u00a0555\u20110147\u202c';
+
+  expect(venueSchema.parse({...values, phone}).phone).toBe('(416) 555-0147');
+});
 
 test.each([
   ['name', '   '],

@@ -1,11 +1,13 @@
 import type {account as english} from '../en/account';
 
 export const account: typeof english = {
+  namePlaceholder: 'So wirst du angesagt',
   nameErrors: {
     required: 'Gib einen Namen ein.',
     tooShort: 'Verwende mindestens 2 Zeichen.',
     tooLong: 'Verwende höchstens 30 Zeichen.',
   },
+  linkFailure: 'Keine App auf diesem Handy kann das öffnen.',
   signIn: {
     tagline: 'Das Snooker-Scoreboard mit Ansage.',
     sampleCall: '„Einhundertsiebenundvierzig“',
@@ -21,7 +23,7 @@ export const account: typeof english = {
     offline: 'Ohne Konto kannst du trotzdem zählen.',
     expired:
       'Bitte melde dich erneut an. Deine Bilanz ist auf diesem Handy sicher.',
-    codeTitle: 'Schau in dein Postfach',
+    codeTitle: 'Prüfe deine E-Mails',
     codeSent: 'Dein sechsstelliger Code ging an',
     code: 'Sechsstelliger Code',
     codeLifetime: 'Der Code gilt 10 Minuten.',
@@ -35,13 +37,13 @@ export const account: typeof english = {
     visibility:
       'Andere sehen Name, Spielstärke und Bilanz, aber nie deine E-Mail-Adresse.',
     displayName: 'Anzeigename',
-    country: 'Heimatland',
+    country: 'Dein Land',
     skill: 'Spielstärke',
     openToPlay: 'Offen für Spiele',
     openToPlayHint: 'Spieler in der Nähe finden dich',
     locationNeeded:
-      'Gib einen Stammclub oder eine Gegend an, damit dich Spieler in der Nähe finden.',
-    homeVenue: 'Stammclub',
+      'Gib einen Heimclub oder eine Gegend an, damit dich Spieler in der Nähe finden.',
+    homeVenue: 'Heimclub',
     finishSetup: "Los geht's",
     save: 'Profil speichern',
     saved: 'Profil gespeichert.',
@@ -52,6 +54,7 @@ export const account: typeof english = {
     notSet: 'Nicht angegeben',
     stored: 'Auf 2 km genau gespeichert',
     postcode: 'Postleitzahl',
+    placeholder: 'Wo du meistens spielst',
     hint: 'Wird auf 2 km genau gespeichert und anderen nie gezeigt.',
     search: 'Gegend suchen',
     unknown: 'Diese Postleitzahl kennen wir nicht. Versuche eine aus der Nähe.',
@@ -61,7 +64,7 @@ export const account: typeof english = {
     title: 'Einstellungen',
     guest: 'Gast',
     changeName: 'Namen ändern',
-    signInHint: 'Sichere deine Bilanz und triff Spieler',
+    signInHint: 'Bilanz sichern, Mitspieler finden',
     voice: 'Stimme',
     speechRate: 'Sprechtempo',
     playSample: 'Hörprobe',
@@ -79,17 +82,18 @@ export const account: typeof english = {
     exportHint: 'Matches und Breaks als Tabellen',
     exportEmpty: 'Noch nichts zu exportieren',
     support: 'Support kontaktieren',
+    aboutHint: 'Mit Daten von OpenStreetMap u. a.',
     noMailApp: 'Keine Mail-App gefunden. Schreib an %{address}.',
   },
   signOut: {
     action: 'Abmelden',
     title: 'Abmelden?',
     message:
-      'Deine Bilanz bleibt in deinem Konto, bis du dich wieder anmeldest.',
+      'Deine Bilanz bleibt in deinem Konto und ist nach der nächsten Anmeldung wieder da.',
     pendingMessage: {
-      one: 'Eine Änderung ist noch nicht gesichert. Sie bleibt auf diesem Handy, bis du dich hier wieder anmeldest.',
+      one: 'Eine Änderung ist noch nicht gesichert. Sie bleibt auf diesem Handy und wird gesichert, sobald du dich hier wieder anmeldest.',
       other:
-        '%{count} Änderungen sind noch nicht gesichert. Sie bleiben auf diesem Handy, bis du dich hier wieder anmeldest.',
+        '%{count} Änderungen sind noch nicht gesichert. Sie bleiben auf diesem Handy und werden gesichert, sobald du dich hier wieder anmeldest.',
     },
   },
   deletion: {
@@ -110,7 +114,7 @@ export const account: typeof english = {
     privacy: 'Deine Daten',
     record: {
       title: 'Deine Bilanz',
-      text: 'Ohne Konto bleibt sie auf diesem Handy. Mit Konto wird sie auch gesichert und folgt dir auf jedes Handy.',
+      text: 'Ohne Konto bleibt sie auf diesem Handy. Mit Konto wird sie auch gesichert und steht dir auf jedem Handy zur Verfügung.',
     },
     email: {
       title: 'Deine E-Mail-Adresse',
@@ -133,6 +137,5 @@ export const account: typeof english = {
       typeface: 'Schrift',
       icons: 'Symbole',
     },
-    linkFailure: 'Die Seite ließ sich nicht öffnen.',
   },
 };

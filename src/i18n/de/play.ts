@@ -3,7 +3,7 @@ import type {play as english} from '../en/play';
 export const play: typeof english = {
   resume: {
     inProgress: {status: 'Läuft', action: 'Match fortsetzen'},
-    decided: {status: 'Ungespeichert', action: 'Ergebnis ansehen'},
+    decided: {status: 'Nicht gespeichert', action: 'Ergebnis ansehen'},
     remote: {status: 'Anderes Handy', action: 'Hier fortsetzen'},
   },
   frameScore: 'Frames: %{owner} zu %{opponent}',
@@ -15,8 +15,7 @@ export const play: typeof english = {
   },
   noOpponents: {
     title: 'Hier stehen bald deine Rivalen',
-    message:
-      'Speichere ein Match, und die Revanche ist nur einen Tipp entfernt.',
+    message: 'Speichere ein Match, dann kannst du hier die Revanche starten.',
   },
   recentOpponents: 'Letzte Gegner',
   rematch: 'Revanche',
@@ -35,12 +34,12 @@ export const play: typeof english = {
   },
   setup: {
     ownerName: 'Dein Name',
-    ownerNamePlaceholder: 'So wirst du angesagt',
     you: 'Du',
     opponent: 'Gegner',
     bestOf: 'Best of',
     longerMatch: 'Mehr als 9 Frames',
     frames: 'Frames',
+    framesToWin: '%{count} Frames zum Sieg',
     reds: 'Rote',
     breaksOff: 'Anstoß',
     toss: 'Münzwurf',

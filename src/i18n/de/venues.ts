@@ -11,14 +11,16 @@ export const venues: typeof english = {
       'Melde dich an und finde Snooker-Clubs in Deutschland, Großbritannien, Kanada und den USA.',
   },
   empty: {
-    title: 'Hier gibt es noch keine Clubs – trag den ersten ein',
-    message: 'Oder vergrößere den Umkreis.',
+    title: 'Noch keine Clubs hier – trag den ersten ein',
+    widerRadius: 'Oder vergrößere den Umkreis.',
+    otherArea: 'Oder suche in einer anderen Gegend.',
   },
   offline: {
-    message: 'Diese Clubs hast du dir schon angesehen.',
+    message: 'Diese Clubs stammen aus früheren Suchen.',
     pageMessage: 'Das sind die gespeicherten Angaben zum Club.',
-    emptyMessage:
-      'Auf diesem Handy sind keine Clubs aus der Gegend gespeichert. Sie laden, sobald du wieder online bist.',
+    emptyMessage: 'Für die Clubsuche brauchst du eine Verbindung.',
+    uncachedTitle: 'Keine gespeicherten Clubs in der Gegend',
+    uncachedMessage: 'Offline siehst du nur Clubs aus früheren Suchen.',
   },
   location: {
     label: 'Postleitzahl',
@@ -35,7 +37,7 @@ export const venues: typeof english = {
     openSettings: 'Erlauben',
     failures: {
       denied:
-        'Der Standort ist für Framecall aus. Gib stattdessen eine Postleitzahl ein.',
+        'Framecall darf deinen Standort nicht nutzen. Gib stattdessen eine Postleitzahl ein.',
       unavailable:
         'Dein Handy findet seinen Standort nicht. Gib stattdessen eine Postleitzahl ein.',
       timeout:
@@ -58,7 +60,7 @@ export const venues: typeof english = {
     empty:
       'Hier gibt es noch keine Clubs. Wähle einen größeren Umkreis oder trag deinen unter „Clubs“ ein.',
     signedOut:
-      'Melde dich an, um einen Club zu wählen. Dieses Formular beginnt danach von vorn.',
+      'Melde dich an, um einen Club zu wählen. Dieses Formular musst du danach neu ausfüllen.',
   },
   page: {
     title: 'Clubseite',
@@ -73,7 +75,7 @@ export const venues: typeof english = {
     homeVenue: 'Dein Heimclub',
     homeSet: 'Das ist jetzt dein Heimclub.',
     homeCleared: 'Das ist nicht mehr dein Heimclub.',
-    linkFailure: 'Keine App auf diesem Handy kann das öffnen.',
+    callFailure: 'Der Anruf ließ sich nicht starten. Die Nummer ist %{phone}.',
     removedTitle: 'Dieser Club ist nicht mehr eingetragen',
     missing: {
       both: 'Tische oder Telefon ergänzen',
@@ -89,7 +91,7 @@ export const venues: typeof english = {
     period: 'Letzte 12 Monate',
     emptyTitle: 'Die Tafel ist noch leer',
     emptyMessage:
-      'Mach den Club zu deinem Heimclub und zähle hier ein Match, dann steht hier dein bestes Break.',
+      'Wähle den Club als Heimclub und zähle dort ein Match, dann steht dein bestes Break auf der Tafel.',
     entry: 'Platz %{rank}: %{name}, Break von %{points}, %{date}',
   },
   form: {
@@ -101,19 +103,22 @@ export const venues: typeof english = {
     country: 'Land',
     pin: 'Markierung auf der Karte',
     pinHint: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
-    pinSetHint: 'Markiert. Auf der Karte lässt sich das verschieben.',
+    pinSetHint: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
+    pinApproximateHint:
+      'Die Postleitzahl gibt nur die Gegend an. Schiebe die Markierung auf den Club oder nutze dort deinen Standort.',
     tables: 'Snookertische (optional)',
     tablesPlaceholder: 'Wie viele?',
     phone: 'Telefon (optional)',
     phonePlaceholder: 'Zum Reservieren',
     save: 'Club speichern',
     saved: 'Club gespeichert.',
+    offline: 'Zum Speichern brauchst du eine Verbindung.',
     errors: {
-      name: 'Gib den Namen des Clubs ein, mit höchstens %{count} Zeichen.',
-      address: 'Die Adresse darf höchstens %{count} Zeichen haben.',
+      required: 'Gib den Namen des Clubs ein.',
+      tooLong: 'Verwende höchstens %{count} Zeichen.',
+      invalidTableCount: 'Gib eine ganze Zahl von 1 bis %{count} ein.',
+      invalidPhone: 'Gib eine Telefonnummer wie 030 23125 123 ein.',
       pinMissing: 'Die Markierung auf der Karte fehlt noch.',
-      tables: 'Gib eine ganze Zahl von 1 bis %{count} ein.',
-      phone: 'Gib eine Telefonnummer wie 030 23125 123 ein.',
     },
   },
   duplicate: {

@@ -1,9 +1,11 @@
 export const account = {
+  namePlaceholder: 'As the referee should call it',
   nameErrors: {
     required: 'Enter a name.',
     tooShort: 'Use at least 2 characters.',
     tooLong: 'Use 30 characters or fewer.',
   },
+  linkFailure: 'No app on this phone can open that.',
   signIn: {
     tagline: 'The snooker scoreboard that calls the score.',
     sampleCall: '“One hundred and forty-seven”',
@@ -49,6 +51,7 @@ export const account = {
     notSet: 'Not set',
     stored: 'Saved to the nearest 2 km',
     postcode: 'Postcode or ZIP code',
+    placeholder: 'Where you usually play',
     hint: 'Kept to the nearest 2 km, and never shown to other players.',
     search: 'Find area',
     unknown: "We don't know that postcode. Try one close by.",
@@ -76,6 +79,7 @@ export const account = {
     exportHint: 'Matches and breaks as spreadsheet files',
     exportEmpty: 'Nothing to export yet',
     support: 'Contact support',
+    aboutHint: 'With data from OpenStreetMap and others',
     noMailApp: 'No mail app found. Write to %{address}.',
   },
   signOut: {
@@ -84,9 +88,9 @@ export const account = {
     message:
       'Your record stays in your account, ready for when you sign in again.',
     pendingMessage: {
-      one: "One change isn't backed up yet. It stays on this phone until you sign in here again.",
+      one: "One change isn't backed up yet. It stays on this phone, and is backed up when you sign in here again.",
       other:
-        "%{count} changes aren't backed up yet. They stay on this phone until you sign in here again.",
+        "%{count} changes aren't backed up yet. They stay on this phone, and are backed up when you sign in here again.",
     },
   },
   deletion: {
@@ -129,6 +133,5 @@ export const account = {
       typeface: 'Typeface',
       icons: 'Icons',
     },
-    linkFailure: "That page couldn't be opened.",
   },
 };

@@ -32,12 +32,12 @@ export const play = {
   },
   setup: {
     ownerName: 'Your name',
-    ownerNamePlaceholder: 'As the referee should call it',
     you: 'You',
     opponent: 'Opponent',
     bestOf: 'Best of',
     longerMatch: 'More than 9 frames',
     frames: 'Frames',
+    framesToWin: 'First to %{count} frames',
     reds: 'Reds',
     breaksOff: 'Breaks off',
     toss: 'Toss',

@@ -10,13 +10,15 @@ export const venues = {
   },
   empty: {
     title: 'No venues here yet – add the first',
-    message: 'Or try a wider radius.',
+    widerRadius: 'Or try a wider radius.',
+    otherArea: 'Or search another area.',
   },
   offline: {
-    message: 'These are the venues you looked at before.',
+    message: 'These venues are from your earlier searches.',
     pageMessage: "These are the club's saved details.",
-    emptyMessage:
-      'No venues around here are saved on this phone. They load once you are back online.',
+    emptyMessage: 'Reconnect to search for venues.',
+    uncachedTitle: 'No saved venues here',
+    uncachedMessage: 'Areas you have searched before also work offline.',
   },
   location: {
     label: 'Postcode',
@@ -53,12 +55,13 @@ export const venues = {
     nearby: 'Find a venue',
     empty:
       'No venues here yet. Try a wider radius, or add yours in the Venues tab.',
-    signedOut: 'Sign in to choose a venue. This form starts afresh afterwards.',
+    signedOut:
+      "Sign in to choose a venue. You'll need to fill in this form again afterwards.",
   },
   page: {
     title: 'Club page',
     playedHere: 'Played here',
-    playedHereOffer: 'Let others know it is open',
+    playedHereOffer: "Let others know it's open",
     playedHereThanks: 'Thanks. Other players now see that this club is open.',
     call: 'Call %{phone}',
     directions: 'Directions',
@@ -67,7 +70,7 @@ export const venues = {
     homeVenue: 'Your home venue',
     homeSet: 'This is now your home venue.',
     homeCleared: 'This is no longer your home venue.',
-    linkFailure: 'No app on this phone can open that.',
+    callFailure: "The call couldn't be started. The number is %{phone}.",
     removedTitle: 'This venue is no longer listed',
     missing: {
       both: 'Add the table count or phone',
@@ -95,19 +98,22 @@ export const venues = {
     country: 'Country',
     pin: 'Pin on the map',
     pinHint: 'Set the pin: tap the map, enter a postcode or use your location.',
-    pinSetHint: 'Pin set. On the map, drag it or tap to move it.',
+    pinSetHint: 'Pin set. To move it, drag it or tap the map.',
+    pinApproximateHint:
+      'A postcode gives only the rough area. Move the pin onto the club, or use your location there.',
     tables: 'Snooker tables (optional)',
     tablesPlaceholder: 'How many?',
     phone: 'Phone (optional)',
     phonePlaceholder: 'For booking a table',
     save: 'Save venue',
     saved: 'Venue saved.',
+    offline: 'Reconnect to save this venue.',
     errors: {
-      name: "Enter the venue's name, in up to %{count} characters.",
-      address: 'Keep the address to %{count} characters.',
+      required: "Enter the venue's name.",
+      tooLong: 'Use %{count} characters or fewer.',
+      invalidTableCount: 'Enter a whole number from 1 to %{count}.',
+      invalidPhone: 'Enter a phone number such as 0114 496 0123.',
       pinMissing: 'The pin on the map is still missing.',
-      tables: 'Enter a whole number from 1 to %{count}.',
-      phone: 'Enter a phone number such as 0114 496 0123.',
     },
   },
   duplicate: {

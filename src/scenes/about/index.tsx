@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {Ball} from 'components/Ball';
 import {Header} from 'components/Header';
 import {Icon} from 'components/Icon';
+import {useLinkFailureToast} from 'components/LinkFailureToast';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
 import {Screen} from 'components/Screen';
 import {SectionLabel} from 'components/SectionLabel';
 import {Text} from 'components/Text';
-import {useToast} from 'components/Toast';
 import {Wordmark} from 'components/Wordmark';
 import {BALLS} from 'domain/scoring';
 import {useTranslation} from 'i18n';
@@ -25,12 +25,8 @@ const PRIVACY_TOPICS = [
 
 export function AboutScene(): ReactElement {
   const {t} = useTranslation();
-  const showToast = useToast();
+  const showLinkFailure = useLinkFailureToast();
   const {config, links} = useServices();
-  const openUrl = (url: string) =>
-    links
-      .openUrl(url)
-      .catch(() => showToast(t('account.about.linkFailure'), 'error'));
 
   return (
     <Screen header={<Header title={t('account.about.title')} />}>
@@ -68,7 +64,7 @@ export function AboutScene(): ReactElement {
             trailing={
               <Icon name="open-in-new" size={18} color="textSecondary" />
             }
-            onPress={() => openUrl(url)}
+            onPress={() => links.openUrl(url).catch(showLinkFailure)}
           />
         ))}
       </ListGroup>

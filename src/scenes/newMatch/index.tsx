@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {Button} from 'components/Button';
-import {FormTextField} from 'components/FormTextField';
 import {Header} from 'components/Header';
 import {OpponentField} from 'components/OpponentField';
+import {OwnerNameField} from 'components/OwnerNameField';
 import {Screen} from 'components/Screen';
 import {useTranslation} from 'i18n';
 import {getNameErrorMessage} from 'i18n/nameErrors';
@@ -14,8 +14,14 @@ import {useNewMatchViewModel} from './useNewMatchViewModel';
 
 export function NewMatchScene(props: SceneProps<'NewMatch'>): ReactElement {
   const {t} = useTranslation();
-  const {control, errors, needsOwnerName, playerNames, submitForm} =
-    useNewMatchViewModel(props);
+  const {
+    control,
+    errors,
+    needsOwnerName,
+    playerNames,
+    focusOpponent,
+    submitForm,
+  } = useNewMatchViewModel(props);
   const opponent = useController({control, name: 'opponent'}).field;
 
   return (
@@ -31,16 +37,14 @@ export function NewMatchScene(props: SceneProps<'NewMatch'>): ReactElement {
         />
       }>
       {needsOwnerName && (
-        <FormTextField
+        <OwnerNameField
           testID="owner-name"
           control={control}
           name="ownerName"
           label={t('play.setup.ownerName')}
-          placeholder={t('play.setup.ownerNamePlaceholder')}
-          error={getNameErrorMessage(errors.ownerName, t)}
-          autoCapitalize="words"
-          autoComplete="given-name"
-          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={focusOpponent}
         />
       )}
       <OpponentField

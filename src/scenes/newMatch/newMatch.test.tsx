@@ -56,6 +56,18 @@ test('a longer match steps through odd frame counts', async () => {
   expect(selectActiveMatch(app.getState())?.bestOf).toBe(13);
 });
 
+test('pressing the selected "…" chip keeps the frame count', async () => {
+  await openWithOpponent();
+  await pressControls('best-of-more', 'frame-count-increase', 'best-of-more');
+  expect(screen.getByTestId('frame-count')).toHaveTextContent('13');
+});
+
+test('a longer match shows how many frames win it', async () => {
+  await openWithOpponent();
+  await pressControls('best-of-more');
+  expect(screen.getByText('First to 6 frames')).toBeOnTheScreen();
+});
+
 test('a toss announces the player who breaks', async () => {
   const app = await openWithOpponent();
   await pressControls('breaker-toss', 'start-match');
@@ -165,7 +177,7 @@ describe('handicap', () => {
 });
 
 describe('with a match in progress', () => {
-  async function startOver(notation: string) {
+  async function submitDuringMatch(notation: string) {
     const app = await openWithOpponent();
     await app.dispatch(setActiveMatch(buildActiveMatch(notation)));
     await pressControls('start-match');
@@ -173,7 +185,7 @@ describe('with a match in progress', () => {
   }
 
   test('cancelling keeps that match', async () => {
-    const app = await startOver('1 7');
+    const app = await submitDuringMatch('1 7');
     await pressControls('dialog-cancel');
     expect(selectActiveMatch(app.getState())?.opponentName).toBe('Jo');
   });
@@ -185,7 +197,7 @@ describe('with a match in progress', () => {
   ])(
     'confirming after the shots "%s" saves %j',
     async (notation, expectedStatuses) => {
-      const app = await startOver(notation);
+      const app = await submitDuringMatch(notation);
       await pressControls('dialog-confirm');
       await screen.findByTestId('score-owner');
       expect(selectMatches(app.getState()).map(match => match.status)).toEqual(

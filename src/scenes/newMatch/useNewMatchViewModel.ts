@@ -27,6 +27,7 @@ interface NewMatchViewModel {
   needsOwnerName: boolean;
   /** The names typed so far, or "You" and "Opponent". */
   playerNames: PerPlayer<string>;
+  focusOpponent: () => void;
   submitForm: () => void;
 }
 
@@ -46,6 +47,7 @@ export function useNewMatchViewModel({
   const {
     control,
     handleSubmit,
+    setFocus,
     formState: {errors, dirtyFields},
   } = useForm<MatchFormValues>({
     resolver: zodResolver(matchFormSchema),
@@ -94,6 +96,7 @@ export function useNewMatchViewModel({
       owner: ownerName.trim() || t('play.setup.you'),
       opponent: opponentName.trim() || t('play.setup.opponent'),
     },
+    focusOpponent: () => setFocus('opponent'),
     submitForm,
   };
 }

@@ -2,7 +2,9 @@ import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {IconButton} from 'components/IconButton';
+import {NoticeCard} from 'components/NoticeCard';
 import {Screen} from 'components/Screen';
+import {SectionLabel} from 'components/SectionLabel';
 import {TabHeader} from 'components/TabHeader';
 import {Wordmark} from 'components/Wordmark';
 import {useTranslation} from 'i18n';
@@ -62,19 +64,18 @@ export function PlayScene(): ReactElement {
         <ResumeCard key={resumable.match.id} {...resumable} />
       ))}
       {newMatchButton}
+      <SectionLabel>{t('play.recentOpponents')}</SectionLabel>
       {hasSavedMatches ? (
-        <>
-          <RecentOpponents />
-          <MonthStatistics />
-        </>
+        <RecentOpponents />
       ) : (
-        <EmptyState
+        <NoticeCard
           testID="no-opponents"
           illustration="players"
           title={t('play.noOpponents.title')}
           message={t('play.noOpponents.message')}
         />
       )}
+      <MonthStatistics />
     </Screen>
   );
 }

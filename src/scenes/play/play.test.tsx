@@ -57,6 +57,12 @@ test.each([
   },
 );
 
+test('during the first match, Play explains the empty opponent list', async () => {
+  const app = await renderApp();
+  await app.dispatch(setActiveMatch(buildActiveMatch('1')));
+  expect(screen.getByTestId('no-opponents')).toBeOnTheScreen();
+});
+
 test("an opponent's row opens the head to head", async () => {
   const app = await renderWithSavedMatch(buildSavedMatch(WIN));
   await pressControls('recent-opponent');

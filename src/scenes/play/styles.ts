@@ -11,13 +11,11 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  scoreRow: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 10,
-  },
-  playerColumn: {flex: 1},
+  nameRow: {flexDirection: 'row', alignItems: 'flex-end', gap: 10},
+  playerName: {flex: 1},
+  scoreRow: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  side: {flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  opponentSide: {flexDirection: 'row-reverse'},
   frameScore: {
     paddingVertical: 2,
     paddingHorizontal: 10,

@@ -7,14 +7,15 @@ import {Screen} from 'components/Screen';
 import type {User} from 'data/api';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
+import {useConfirmSignOut} from 'scenes/settings/useConfirmSignOut';
 import {DiscoveryFields} from './fields/DiscoveryFields';
 import {IdentityFields} from './fields/IdentityFields';
 import {useProfileViewModel} from './useProfileViewModel';
 
 function ProfileForm({user}: {user: User}) {
   const {t} = useTranslation();
-  const {form, isSetup, isOnline, submitForm, signOut} =
-    useProfileViewModel(user);
+  const {form, isSetup, isOnline, submitForm} = useProfileViewModel(user);
+  const confirmSignOut = useConfirmSignOut();
   const {errors, isSubmitting} = form.formState;
   const saveError = errors.root?.message;
 
@@ -55,7 +56,7 @@ function ProfileForm({user}: {user: User}) {
           variant="text"
           size="medium"
           label={t('account.signOut.action')}
-          onPress={signOut}
+          onPress={confirmSignOut}
         />
       )}
     </Screen>

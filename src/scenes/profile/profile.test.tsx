@@ -1,11 +1,16 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import type {User} from 'data/api';
+import type {LocationResult} from 'services/location';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 
 const api = setUpFakeApi();
+const GPS_RESULT: LocationResult = {
+  status: 'found',
+  coordinates: {lat: 54, lng: -2},
+};
 
 function openSetup(countryCode = 'GB') {
   const services = createFakeServices(api.url);
@@ -22,11 +27,12 @@ function openSetup(countryCode = 'GB') {
 }
 
 async function openEditor(user: Partial<User> = {}) {
-  await renderApp({
+  const app = await renderApp({
     services: createFakeServices(api.url),
     account: api.createSession(user),
   });
   await pressControls('open-settings', 'edit-profile');
+  return app;
 }
 
 async function searchArea(postcode: string) {
@@ -91,6 +97,44 @@ test('an unknown postcode is explained', async () => {
   await openEditor();
   await searchArea('ZZ99 9ZZ');
   expect(screen.getByText(/We don't know that postcode/)).toBeOnTheScreen();
+});
+
+test("the phone's location sets the area", async () => {
+  const {services} = await openEditor();
+  services.location.result = GPS_RESULT;
+  await pressControls('area', 'locate-area', 'save-profile');
+  await screen.findByTestId('edit-profile');
+  expect(api.listRequests('PUT /me')[0].body).toMatchObject({
+    areaLat: 54,
+    areaLng: -2,
+  });
+});
+
+test('a denied location leads to the postcode', async () => {
+  const {services} = await openEditor();
+  services.location.result = {status: 'denied'};
+  await pressControls('area', 'locate-area');
+  expect(await screen.findByText(/Enter a postcode instead/)).toBeOnTheScreen();
+});
+
+test("a late GPS position does not replace a postcode's area", async () => {
+  const {services} = await openEditor();
+  let resolvePosition = (_result: LocationResult) => {};
+  services.location.getPosition = () =>
+    new Promise(resolve => {
+      resolvePosition = resolve;
+    });
+  await pressControls('area', 'locate-area');
+  await fillField('area-postcode', 'S1');
+  await pressControls('find-area');
+  await act(async () => resolvePosition(GPS_RESULT));
+  expect(screen.getByTestId('area')).toHaveTextContent(/Sheffield/);
+});
+
+test('signing out of Profile Setup asks first', async () => {
+  await openSetup();
+  await pressControls('sign-out');
+  expect(screen.getByText('Sign out?')).toBeOnTheScreen();
 });
 
 test('removing the area clears it on the server', async () => {

@@ -23,7 +23,6 @@ interface ProfileViewModel {
   isSetup: boolean;
   isOnline: boolean;
   submitForm: () => void;
-  signOut: () => void;
 }
 
 export function useProfileViewModel(user: User): ProfileViewModel {
@@ -31,7 +30,7 @@ export function useProfileViewModel(user: User): ProfileViewModel {
   const navigation = useNavigation();
   const showToast = useToast();
   const country = useHomeCountry();
-  const {saveProfile, signOut} = useSession();
+  const {saveProfile} = useSession();
   const {guestName} = useAppSelector(selectSettings);
   const isOnline = useAppSelector(selectIsOnline);
   const isSetup = user.displayName === undefined;
@@ -62,5 +61,5 @@ export function useProfileViewModel(user: User): ProfileViewModel {
     }
   });
 
-  return {form, isSetup, isOnline, submitForm, signOut};
+  return {form, isSetup, isOnline, submitForm};
 }

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
 import {saveBreak} from 'data/redux/record';
 import {selectSettings} from 'data/redux/settings';
+import {syncNow} from 'data/sync';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -106,6 +107,19 @@ test('signing out warns about changes that are not backed up', async () => {
   api.stubError('PUT /sync/breaks', 503, 'unavailable');
   const app = await openSignedIn();
   await app.dispatch(saveBreak(buildBreak()));
+  await pressControls('sign-out');
+  expect(screen.getByText(/One change isn't backed up yet/)).toBeOnTheScreen();
+});
+
+test('signing out counts a refused record as not backed up', async () => {
+  const savedBreak = buildBreak();
+  const error = {code: 'invalid_request', message: 'date is invalid'};
+  api.stubResponse('PUT /sync/breaks', {
+    results: [{id: savedBreak.id, status: 'refused', error}],
+  });
+  const app = await openSignedIn();
+  await app.dispatch(saveBreak(savedBreak));
+  await app.dispatch(syncNow());
   await pressControls('sign-out');
   expect(screen.getByText(/One change isn't backed up yet/)).toBeOnTheScreen();
 });

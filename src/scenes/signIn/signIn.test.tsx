@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {doublePress} from '../../../dev/testing/doublePress';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -21,6 +22,14 @@ async function receiveCode() {
   await submitEmail();
   await screen.findByTestId('code');
   return String(api.getSignInCode(EMAIL));
+}
+
+/** Resolves to the correct code, once a wrong one has been refused. */
+async function submitWrongCode() {
+  const code = await receiveCode();
+  await fillField('code', code === '000000' ? '000001' : '000000');
+  await screen.findByRole('alert');
+  return code;
 }
 
 test('a player can score without an account', async () => {
@@ -60,11 +69,29 @@ test('a code can be pasted with the text around it', async () => {
 });
 
 test('a wrong code is explained', async () => {
-  const code = await receiveCode();
-  await fillField('code', code === '000000' ? '000001' : '000000');
+  await submitWrongCode();
   expect(
-    await screen.findByText('That code is wrong or has expired.'),
+    screen.getByText('That code is wrong or has expired.'),
   ).toBeOnTheScreen();
+});
+
+test('a wrong code cannot be submitted again', async () => {
+  await submitWrongCode();
+  expect(screen.getByTestId('verify-code')).toBeDisabled();
+});
+
+test('the correct code can be pasted without deleting a wrong one', async () => {
+  const code = await submitWrongCode();
+  await fillField('code', `${screen.getByTestId('code').props.value}${code}`);
+  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+});
+
+test('a double tap requests one code', async () => {
+  await launchApp();
+  await fillField('email', EMAIL);
+  await doublePress('send-code');
+  await screen.findByTestId('code');
+  expect(api.listRequests('POST /auth/code')).toHaveLength(1);
 });
 
 test('the same code can be sent again after a server failure', async () => {

@@ -3,16 +3,13 @@ import {View} from 'react-native';
 import {AreaMap} from 'components/AreaMap';
 import {Ball} from 'components/Ball';
 import {Field} from 'components/Field';
-import {
-  getViewport,
-  LocationField,
-  useLocationLookup,
-} from 'components/LocationField';
+import {LocationField, useLocationLookup} from 'components/LocationField';
 import type {SearchLocation} from 'data/redux/searchArea';
+import {getDistanceKm} from 'domain/geography/distance';
 import type {Coordinates} from 'domain/geography/types';
-import {useTranslation} from 'i18n';
+import {useTranslation, type TranslationKey} from 'i18n';
 import type {MapViewport} from 'services/components';
-import {PIN_RADIUS_KM} from './initialForm';
+import {getPinViewport} from './initialForm';
 import {styles} from './styles';
 
 const MAP_HEIGHT = 210;
@@ -22,6 +19,21 @@ interface PinFieldProps {
   position: Coordinates | null;
   isInvalid: boolean;
   onChange: (position: Coordinates) => void;
+}
+
+function getHintKey(
+  position: Coordinates | null,
+  location: SearchLocation | null,
+): TranslationKey {
+  if (!position) {
+    return 'venues.form.pinHint';
+  }
+  const isAtDistrictCenter =
+    location?.source === 'postcode' &&
+    getDistanceKm(location.center, position) === 0;
+  return isAtDistrictCenter
+    ? 'venues.form.pinApproximateHint'
+    : 'venues.form.pinSetHint';
 }
 
 /** Sets the pin on the map, or by postcode or GPS, which also work without a map. */
@@ -34,9 +46,9 @@ export function PinField({
   const {t} = useTranslation();
   const [location, setLocation] = useState<SearchLocation | null>(null);
   const [viewport, setViewport] = useState(initialViewport);
-  const lookup = useLocationLookup(found => {
+  const lookup = useLocationLookup(location, found => {
     setLocation(found);
-    setViewport(getViewport(found, PIN_RADIUS_KM));
+    setViewport(getPinViewport(found));
     if (found.source !== 'country') {
       onChange(found.center);
     }
@@ -50,9 +62,9 @@ export function PinField({
   return (
     <Field
       label={t('venues.form.pin')}
-      hint={t(position ? 'venues.form.pinSetHint' : 'venues.form.pinHint')}
+      hint={t(getHintKey(position, location))}
       error={isInvalid ? t('venues.form.pinHint') : undefined}>
-      <LocationField location={location} lookup={lookup} />
+      <LocationField lookup={lookup} />
       <AreaMap
         height={MAP_HEIGHT}
         viewport={viewport}

@@ -4,6 +4,7 @@ import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/ChipGroup';
 import {Header} from 'components/Header';
+import {OfflineBanner} from 'components/OfflineBanner';
 import {Screen} from 'components/Screen';
 import {VenueDetailField} from 'components/VenueDetailField';
 import {COUNTRIES} from 'domain/geography/types';
@@ -40,10 +41,13 @@ export function VenueFormScene(props: SceneProps<'VenueForm'>): ReactElement {
             icon="check"
             label={t('venues.form.save')}
             loading={viewModel.isSubmitting}
-            onPress={viewModel.submit}
+            onPress={viewModel.submitForm}
           />
         </>
       }>
+      {!viewModel.isOnline && (
+        <OfflineBanner message={t('venues.form.offline')} />
+      )}
       <VenueDetailField control={control} name="name" />
       <Controller
         control={control}

@@ -1,5 +1,5 @@
 import {getViewport} from 'components/LocationField';
-import {selectSearchArea} from 'data/redux/searchArea';
+import {selectSearchArea, type SearchLocation} from 'data/redux/searchArea';
 import type {RootState} from 'data/redux/store';
 import {selectCachedVenue} from 'data/redux/venueCache';
 import type {VenueFormValues} from 'domain/venue/venueSchema';
@@ -7,11 +7,20 @@ import type {RootStackParamList} from 'navigation/routes';
 import type {MapViewport} from 'services/components';
 
 /** Individual buildings are distinguishable at this map radius. */
-export const PIN_RADIUS_KM = 0.4;
+const PIN_RADIUS_KM = 0.4;
+/** A postcode resolves only to its district's center. */
+const DISTRICT_RADIUS_KM = 1.5;
 
 interface InitialForm {
   values: VenueFormValues;
   viewport: MapViewport;
+}
+
+export function getPinViewport(location: SearchLocation): MapViewport {
+  return getViewport(
+    location,
+    location.source === 'postcode' ? DISTRICT_RADIUS_KM : PIN_RADIUS_KM,
+  );
 }
 
 export function getInitialForm(
@@ -29,10 +38,7 @@ export function getInitialForm(
         tables: '',
         phone: '',
       },
-      viewport: getViewport(
-        location ?? {source: 'country', ...params},
-        PIN_RADIUS_KM,
-      ),
+      viewport: getPinViewport(location ?? {source: 'country', ...params}),
     };
   }
   const venue = selectCachedVenue(state, params.venueId);

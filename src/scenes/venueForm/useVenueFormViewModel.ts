@@ -9,7 +9,9 @@ import {
   useUpdateVenueMutation,
   type Venue,
 } from 'data/api';
-import {useAppStore} from 'data/redux/hooks';
+import {useSingleFlight} from 'data/api/useSingleFlight';
+import {selectIsOnline} from 'data/redux/device';
+import {useAppSelector, useAppStore} from 'data/redux/hooks';
 import {findNearestCountry} from 'domain/geography/countries';
 import type {Coordinates, Country} from 'domain/geography/types';
 import {
@@ -24,10 +26,15 @@ import {useUnsavedChangesGuard} from 'navigation/useUnsavedChangesGuard';
 import type {MapViewport} from 'services/components';
 import {getInitialForm} from './initialForm';
 
+interface SaveOptions {
+  allowDuplicate: boolean;
+}
+
 export interface VenueFormViewModel {
   control: Control<VenueFormValues, unknown, ValidVenue>;
   initialViewport: MapViewport;
   isEditing: boolean;
+  isOnline: boolean;
   isSubmitting: boolean;
   submitError: string | undefined;
   /** Stays set while the warning's sheet closes. */
@@ -36,7 +43,7 @@ export interface VenueFormViewModel {
   selectCountry: (country: Country) => void;
   /** Selects the country of `position`, unless the user has chosen one. */
   suggestCountry: (position: Coordinates) => void;
-  submit: () => void;
+  submitForm: () => void;
   submitDespiteDuplicate: () => void;
   openDuplicate: (venueId: string) => void;
   closeWarning: () => void;
@@ -50,6 +57,7 @@ export function useVenueFormViewModel({
   const showToast = useToast();
   const ensureRulesAccepted = useEnsureRulesAccepted();
   const store = useAppStore();
+  const isOnline = useAppSelector(selectIsOnline);
   const [initialForm] = useState(() =>
     getInitialForm(store.getState(), route.params),
   );
@@ -66,6 +74,10 @@ export function useVenueFormViewModel({
   const [isWarningVisible, setIsWarningVisible] = useState(false);
 
   function openVenue(venueId: string): void {
+    // If the user has left during the request, navigating would remove another screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     setIsWarningVisible(false);
     allowLeaving();
     if (venueId === editedId) {
@@ -77,7 +89,7 @@ export function useVenueFormViewModel({
 
   async function saveVenue(
     {position, ...details}: ValidVenue,
-    allowDuplicate: boolean,
+    {allowDuplicate}: SaveOptions,
   ): Promise<void> {
     setIsWarningVisible(false);
     if (!(await ensureRulesAccepted())) {
@@ -99,10 +111,15 @@ export function useVenueFormViewModel({
     }
   }
 
+  const submitVenue = useSingleFlight((options: SaveOptions) =>
+    form.handleSubmit(venue => saveVenue(venue, options))(),
+  );
+
   return {
     control: form.control,
     initialViewport: initialForm.viewport,
     isEditing: editedId !== undefined,
+    isOnline,
     isSubmitting,
     // The map cannot take the focus, so its error may be scrolled out of view.
     submitError:
@@ -118,9 +135,8 @@ export function useVenueFormViewModel({
         form.setValue('country', findNearestCountry(position));
       }
     },
-    submit: () => form.handleSubmit(venue => saveVenue(venue, false))(),
-    submitDespiteDuplicate: () =>
-      form.handleSubmit(venue => saveVenue(venue, true))(),
+    submitForm: () => submitVenue({allowDuplicate: false}),
+    submitDespiteDuplicate: () => submitVenue({allowDuplicate: true}),
     openDuplicate: openVenue,
     closeWarning: () => setIsWarningVisible(false),
   };

@@ -1,5 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {User} from 'data/api';
+import {doublePress} from '../../../dev/testing/doublePress';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderVenues, searchPostcode} from '../../../dev/testing/renderVenues';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
@@ -88,6 +89,43 @@ test('without a map, a postcode sets the pin', async () => {
   expect(api.state.venues).toMatchObject([S1_CENTER]);
 });
 
+test("a postcode's pin is described as approximate", async () => {
+  await renderNamedForm();
+
+  await searchPostcode('S1 2HH');
+
+  expect(screen.getByText(/only the rough area/)).toBeOnTheScreen();
+});
+
+test("moving a postcode's pin makes it exact", async () => {
+  await renderNamedForm();
+  await searchPostcode('S1 2HH');
+
+  await tapMap({lat: 53.38, lng: -1.47});
+
+  expect(screen.getByText(/^Pin set/)).toBeOnTheScreen();
+});
+
+test.each([
+  [' ', "Enter the venue's name."],
+  ['x'.repeat(101), 'Use 100 characters or fewer.'],
+])('the name "%s" is refused with its reason', async (name, reason) => {
+  await renderNamedForm();
+  await fillField('venue-name', name);
+
+  await pressControls('save-venue');
+
+  expect(await screen.findByText(reason)).toBeOnTheScreen();
+});
+
+test('being offline is shown before the form is submitted', async () => {
+  const {services} = await renderNamedForm();
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByText(/Reconnect to save this venue/)).toBeOnTheScreen();
+});
+
 test('the country follows the pin', async () => {
   await renderNamedForm();
 
@@ -134,6 +172,31 @@ test('"Add anyway" saves a likely duplicate', async () => {
 
   await screen.findByText('Venue saved.');
   expect(api.state.venues).toHaveLength(2);
+});
+
+test('a double tap on "Add anyway" adds one venue', async () => {
+  await submitDuplicate();
+
+  await doublePress('add-anyway');
+
+  await screen.findByText('Venue saved.');
+  expect(api.state.venues).toHaveLength(2);
+});
+
+test('a response that arrives after leaving the form keeps the current screen', async () => {
+  const app = await renderNamedForm();
+  await tapMap(S1_CENTER);
+  let releaseResponse = () => {};
+  const release = new Promise<void>(resolve => {
+    releaseResponse = resolve;
+  });
+  api.interceptResponse = () => release;
+  await pressControls('save-venue', 'back', 'dialog-confirm');
+
+  releaseResponse();
+
+  await screen.findByText('Venue saved.');
+  expect(app.getRouteName()).toBe('Venues');
 });
 
 test('leaving with unsaved text asks first', async () => {

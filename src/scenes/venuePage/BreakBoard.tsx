@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
-import {RetryBanner} from 'components/RetryBanner';
+import {SectionFallback} from 'components/LoadState';
 import {SectionLabel} from 'components/SectionLabel';
-import {SkeletonList} from 'components/Skeleton';
 import {Text} from 'components/Text';
 import {useGetBreakBoardQuery, type BreakBoardEntry} from 'data/api';
+import {useLoadStatus} from 'data/api/useLoadStatus';
 import {useTranslation} from 'i18n';
 import {formatDate} from 'i18n/format';
 import {styles} from './styles';
@@ -68,15 +68,11 @@ function EntryList({entries}: {entries: BreakBoardEntry[]}) {
 
 export function BreakBoard({venueId}: {venueId: string}): ReactElement {
   const {t} = useTranslation();
-  const {currentData, isError, refetch} = useGetBreakBoardQuery(
+  const query = useGetBreakBoardQuery(
     {id: venueId},
     {refetchOnMountOrArgChange: true},
   );
-  const fallback = isError ? (
-    <RetryBanner onRetry={refetch} />
-  ) : (
-    <SkeletonList rowCount={2} />
-  );
+  const status = useLoadStatus(query);
   return (
     <>
       <SectionLabel
@@ -87,7 +83,11 @@ export function BreakBoard({venueId}: {venueId: string}): ReactElement {
         }>
         {t('venues.breakBoard.title')}
       </SectionLabel>
-      {currentData ? <EntryList entries={currentData.entries} /> : fallback}
+      {query.currentData ? (
+        <EntryList entries={query.currentData.entries} />
+      ) : (
+        <SectionFallback status={status} onRetry={query.refetch} />
+      )}
     </>
   );
 }

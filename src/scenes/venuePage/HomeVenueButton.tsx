@@ -1,10 +1,9 @@
 import type {ReactElement} from 'react';
 import {IconButton} from 'components/IconButton';
-import {useToast} from 'components/Toast';
+import {useRequestToast} from 'components/RequestToast';
 import {useUpdateMeMutation} from 'data/api';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
-import {getErrorMessage} from 'i18n/errors';
 import {styles} from './styles';
 
 export function HomeVenueButton({
@@ -14,7 +13,7 @@ export function HomeVenueButton({
 }): ReactElement | null {
   const {t} = useTranslation();
   const {user} = useSession();
-  const showToast = useToast();
+  const showOutcome = useRequestToast();
   const [updateProfile, {isLoading}] = useUpdateMeMutation();
 
   if (!user?.displayName || !user.country || !user.skill) {
@@ -25,17 +24,11 @@ export function HomeVenueButton({
 
   async function toggleHomeVenue(): Promise<void> {
     const homeVenueId = isHomeVenue ? null : venueId;
-    const {error} = await updateProfile({
-      profileInput: {displayName, country, skill, openToPlay, homeVenueId},
-    });
-    if (error) {
-      showToast(getErrorMessage(error, t), 'error');
-    } else {
-      showToast(
-        t(isHomeVenue ? 'venues.page.homeCleared' : 'venues.page.homeSet'),
-        'success',
-      );
-    }
+    const profileInput = {displayName, country, skill, openToPlay, homeVenueId};
+    await showOutcome(
+      updateProfile({profileInput}).unwrap(),
+      t(isHomeVenue ? 'venues.page.homeCleared' : 'venues.page.homeSet'),
+    );
   }
 
   return (

@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {ListGroup} from 'components/ListGroup';
@@ -8,7 +8,12 @@ import {ListRow} from 'components/ListRow';
 import {Sheet} from 'components/Sheet';
 import {useToast} from 'components/Toast';
 import {VenueDetailField} from 'components/VenueDetailField';
-import {useCompleteVenueMutation, type Venue} from 'data/api';
+import {
+  useCompleteVenueMutation,
+  type Venue,
+  type VenueDetails,
+} from 'data/api';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {venueDetailsSchema} from 'domain/venue/venueSchema';
 import {useTranslation} from 'i18n';
 import {getErrorMessage} from 'i18n/errors';
@@ -20,17 +25,23 @@ export function MissingDetails({venue}: {venue: Venue}): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const [completeVenue, {error, isLoading}] = useCompleteVenueMutation();
-  const {control, formState, handleSubmit} = useForm({
+  const [completeVenue, {error, isLoading, reset}] = useCompleteVenueMutation();
+  const {control, handleSubmit} = useForm({
     resolver: zodResolver(venueDetailsSchema),
     defaultValues: {tables: '', phone: ''},
   });
-  const {isDirty} = formState;
+  const texts = useWatch({control});
   const missingDetails = OPTIONAL_DETAILS.filter(
     name => venue[name] === undefined,
   );
+  const hasInput = missingDetails.some(name => texts[name]?.trim());
 
-  const submitDetails = handleSubmit(async values => {
+  function openSheet(): void {
+    reset();
+    setIsOpen(true);
+  }
+
+  async function saveDetails(values: VenueDetails): Promise<void> {
     const venueDetails = Object.fromEntries(
       missingDetails.map(name => [name, values[name]]),
     );
@@ -39,7 +50,9 @@ export function MissingDetails({venue}: {venue: Venue}): ReactElement {
       setIsOpen(false);
       showToast(t('venues.page.missing.thanks'), 'success');
     }
-  });
+  }
+
+  const submitForm = useSingleFlight(handleSubmit(saveDetails));
 
   return (
     <>
@@ -52,7 +65,7 @@ export function MissingDetails({venue}: {venue: Venue}): ReactElement {
               `venues.page.missing.${missingDetails.length > 1 ? 'both' : missingDetails[0]}`,
             )}
             subtitle={t('venues.page.missing.hint')}
-            onPress={() => setIsOpen(true)}
+            onPress={openSheet}
           />
         </ListGroup>
       )}
@@ -68,9 +81,9 @@ export function MissingDetails({venue}: {venue: Venue}): ReactElement {
           testID="save-details"
           variant="accent"
           label={t('common.save')}
-          disabled={!isDirty || missingDetails.length === 0}
+          disabled={!hasInput}
           loading={isLoading}
-          onPress={() => submitDetails()}
+          onPress={submitForm}
         />
       </Sheet>
     </>

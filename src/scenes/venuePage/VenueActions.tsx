@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
+import {useLinkFailureToast} from 'components/LinkFailureToast';
 import {PlayedHereButton} from 'components/PlayedHereButton';
 import {useToast} from 'components/Toast';
 import type {Venue} from 'data/api';
@@ -13,9 +14,8 @@ export function VenueActions({venue}: {venue: Venue}): ReactElement {
   const {t} = useTranslation();
   const {links} = useServices();
   const showToast = useToast();
+  const showLinkFailure = useLinkFailureToast();
   const {phone, lat, lng} = venue;
-  const showLinkFailure = () =>
-    showToast(t('venues.page.linkFailure'), 'error');
 
   return (
     <View style={styles.actions}>
@@ -31,7 +31,13 @@ export function VenueActions({venue}: {venue: Venue}): ReactElement {
           variant="raised"
           icon="phone-outline"
           label={t('venues.page.call', {phone})}
-          onPress={() => links.openPhone(phone).catch(showLinkFailure)}
+          onPress={() =>
+            links
+              .openPhone(phone)
+              .catch(() =>
+                showToast(t('venues.page.callFailure', {phone}), 'info'),
+              )
+          }
         />
       )}
       <IconButton

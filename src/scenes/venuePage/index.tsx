@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
-import {ErrorState} from 'components/ErrorState';
 import {Header} from 'components/Header';
+import {ScreenFallback} from 'components/LoadState';
 import {MenuButton} from 'components/MenuButton';
+import {MissingContentScreen} from 'components/MissingContentScreen';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {Screen} from 'components/Screen';
 import {Skeleton, SkeletonList} from 'components/Skeleton';
@@ -18,60 +17,29 @@ import {OpenInvites} from './OpenInvites';
 import {useVenuePageViewModel} from './useVenuePageViewModel';
 import {VenueActions} from './VenueActions';
 
-export function VenuePageScene({
-  navigation,
-  route,
-}: SceneProps<'VenuePage'>): ReactElement {
+function PageSkeleton() {
+  return (
+    <>
+      <Skeleton height={120} borderRadius={radii.lg} />
+      <Skeleton height={sizes.control} />
+      <SkeletonList />
+    </>
+  );
+}
+
+export function VenuePageScene({route}: SceneProps<'VenuePage'>): ReactElement {
   const {t} = useTranslation();
   const viewModel = useVenuePageViewModel(route.params.venueId);
-  const {venue, isOffline, menuActions} = viewModel;
+  const {venue, status, menuActions} = viewModel;
 
-  function renderContent() {
-    if (viewModel.isRemoved) {
-      return (
-        <EmptyState illustration="venue" title={t('venues.page.removedTitle')}>
-          <Button
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
-        </EmptyState>
-      );
-    }
-    if (venue) {
-      return (
-        <>
-          <VenueCard venue={venue} distanceKm={viewModel.distanceKm} />
-          <VenueActions venue={venue} />
-          {isOffline ? (
-            <OfflineBanner message={t('venues.offline.pageMessage')} />
-          ) : (
-            <>
-              <OpenInvites venue={venue} />
-              <HomePlayers venueId={venue.id} />
-              <BreakBoard venueId={venue.id} />
-            </>
-          )}
-          <MissingDetails venue={venue} />
-        </>
-      );
-    }
-    if (viewModel.hasFailed) {
-      return (
-        <ErrorState
-          title={isOffline ? t('common.offline.title') : undefined}
-          onRetry={viewModel.refresh}
-        />
-      );
-    }
+  if (viewModel.isRemoved) {
     return (
-      <>
-        <Skeleton height={120} borderRadius={radii.lg} />
-        <Skeleton height={sizes.control} />
-        <SkeletonList />
-      </>
+      <MissingContentScreen
+        title={t('venues.page.title')}
+        message={t('venues.page.removedTitle')}
+      />
     );
   }
-
   return (
     <Screen
       testID="venue-page"
@@ -87,7 +55,28 @@ export function VenuePageScene({
       }
       refreshing={viewModel.isRefreshing}
       onRefresh={viewModel.refresh}>
-      {renderContent()}
+      {venue ? (
+        <>
+          <VenueCard venue={venue} distanceKm={viewModel.distanceKm} />
+          <VenueActions venue={venue} />
+          {status === 'offline' ? (
+            <OfflineBanner message={t('venues.offline.pageMessage')} />
+          ) : (
+            <>
+              <OpenInvites venue={venue} />
+              <HomePlayers venueId={venue.id} />
+              <BreakBoard venueId={venue.id} />
+            </>
+          )}
+          <MissingDetails venue={venue} />
+        </>
+      ) : (
+        <ScreenFallback
+          status={status}
+          onRetry={viewModel.refresh}
+          skeleton={<PageSkeleton />}
+        />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {usePullToRefresh} from 'components/RefreshControl/usePullToRefresh';
 import {useReportAction} from 'components/ReportSheet';
 import {api, toApiError, useGetVenueQuery, type Venue} from 'data/api';
-import {selectIsOnline} from 'data/redux/device';
+import {useLoadStatus, type LoadStatus} from 'data/api/useLoadStatus';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectSearchArea} from 'data/redux/searchArea';
 import {selectCachedVenue} from 'data/redux/venueCache';
@@ -14,9 +14,8 @@ interface VenuePageViewModel {
   venue: Venue | undefined;
   /** From the search location, if there is one. */
   distanceKm: number | undefined;
-  isOffline: boolean;
+  status: LoadStatus;
   isRemoved: boolean;
-  hasFailed: boolean;
   isRefreshing: boolean;
   refresh: () => void;
   menuActions: MenuAction[];
@@ -26,7 +25,6 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector(selectIsOnline);
   const {location} = useAppSelector(selectSearchArea);
   const query = useGetVenueQuery(
     {id: venueId},
@@ -37,7 +35,8 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
     selectCachedVenue(state, venueId),
   );
   const venue = cachedVenue ?? query.currentData;
-  const errorCode = query.error && toApiError(query.error).code;
+  const status = useLoadStatus(query);
+  const isRemoved = toApiError(query.error).code === 'not_found';
 
   function reloadPage(): Promise<unknown> {
     dispatch(api.util.invalidateTags(['Invites', 'Players']));
@@ -53,15 +52,13 @@ export function useVenuePageViewModel(venueId: string): VenuePageViewModel {
   const menuActions = venue?.canEdit
     ? [editAction, reportAction]
     : [reportAction];
-  const isRemoved = errorCode === 'not_found';
 
   return {
     venue,
     distanceKm:
       venue && location ? getDistanceKm(location.center, venue) : undefined,
-    isOffline: !isOnline || errorCode === 'network_error',
+    status,
     isRemoved,
-    hasFailed: query.isError,
     ...usePullToRefresh(reloadPage),
     menuActions: cachedVenue && !isRemoved ? menuActions : [],
   };

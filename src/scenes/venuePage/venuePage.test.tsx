@@ -1,7 +1,9 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {Venue} from 'data/api';
+import {doublePress} from '../../../dev/testing/doublePress';
 import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {renderVenues} from '../../../dev/testing/renderVenues';
+import {waitUntilAbsent} from '../../../dev/testing/setUpCommunity';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 import {
   buildVenue,
@@ -19,9 +21,7 @@ async function renderPage(
   arrange?.(`/venues/${venue.id}`);
   const app = await renderVenues(api);
   await app.navigate('VenuePage', {venueId: venue.id});
-  await waitFor(() =>
-    expect(screen.queryAllByTestId('skeleton').length).toBe(0),
-  );
+  await waitUntilAbsent('skeleton');
   return {...app, venue};
 }
 
@@ -43,6 +43,24 @@ test('a second Played here on the same day gives the reason', async () => {
   expect(
     await screen.findByText("You've already confirmed this venue today."),
   ).toBeOnTheScreen();
+});
+
+test('a double tap on Played here sends one confirmation', async () => {
+  const {venue} = await renderPage();
+
+  await doublePress('played-here');
+
+  await screen.findByText('Confirmed recently');
+  expect(api.listRequests(`POST /venues/${venue.id}/confirm`)).toHaveLength(1);
+});
+
+test('a device that cannot call shows the number', async () => {
+  const {services} = await renderPage({phone: '0114 496 0147'});
+  services.links.shouldFail = true;
+
+  await pressControls('call-venue');
+
+  expect(await screen.findByText(/0114 496 0147/)).toBeOnTheScreen();
 });
 
 test("Call dials the venue's number", async () => {
@@ -95,6 +113,26 @@ test('anyone can fill in a missing table count', async () => {
   await pressControls('save-details');
 
   expect(await screen.findByText(/6 tables/)).toBeOnTheScreen();
+});
+
+test('blank details cannot be saved', async () => {
+  await renderPage();
+  await pressControls('add-details');
+
+  await fillField('venue-phone', ' ');
+
+  expect(screen.getByTestId('save-details')).toBeDisabled();
+});
+
+test('an uncached venue that failed to load can be retried', async () => {
+  const {venue} = await renderPage({}, path =>
+    api.stubError(`GET ${path}`, 500, 'internal_error'),
+  );
+  api.stubResponse(`GET /venues/${venue.id}`, venue);
+
+  await pressControls('retry');
+
+  expect(await screen.findByTestId('venue-card')).toBeOnTheScreen();
 });
 
 test('a complete venue asks for no details', async () => {

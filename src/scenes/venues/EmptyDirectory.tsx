@@ -1,42 +1,12 @@
-import type {ReactElement, ReactNode} from 'react';
-import {View} from 'react-native';
+import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
-import {Card} from 'components/Card';
-import {Illustration, type IllustrationName} from 'components/Illustration';
+import {NoticeCard} from 'components/NoticeCard';
 import {SkeletonList} from 'components/Skeleton';
-import {Text} from 'components/Text';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectSearchArea} from 'data/redux/searchArea';
 import type {NearbyVenues} from 'data/venues/useNearbyVenues';
+import {SEARCH_RADII_KM} from 'domain/geography/distance';
 import {useTranslation} from 'i18n';
-import {styles} from './styles';
-
-interface NoticeCardProps {
-  illustration: IllustrationName;
-  texts: 'common.loadFailure' | 'venues.empty';
-  children: ReactNode;
-}
-
-/** Unlike EmptyState, this fits below the map on a small phone. */
-function NoticeCard({illustration, texts, children}: NoticeCardProps) {
-  const {t} = useTranslation();
-  return (
-    <Card style={styles.notice}>
-      <View style={styles.noticeRow}>
-        <View style={styles.illustration}>
-          <Illustration name={illustration} />
-        </View>
-        <View style={styles.noticeTexts}>
-          <Text role="heading" variant="rowTitle">
-            {t(`${texts}.title`)}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {t(`${texts}.message`)}
-          </Text>
-        </View>
-      </View>
-      {children}
-    </Card>
-  );
-}
 
 interface EmptyDirectoryProps {
   search: NearbyVenues;
@@ -48,24 +18,51 @@ export function EmptyDirectory({
   onAdd,
 }: EmptyDirectoryProps): ReactElement | null {
   const {t} = useTranslation();
+  const {radiusKm} = useAppSelector(selectSearchArea);
+  const hasWiderRadius = radiusKm < Math.max(...SEARCH_RADII_KM);
+  const retryButton = (
+    <Button
+      testID="retry"
+      size="medium"
+      icon="refresh"
+      label={t('common.retry')}
+      onPress={search.reload}
+    />
+  );
+
   switch (search.status) {
+    case 'idle':
+      return null;
     case 'loading':
       return <SkeletonList rowCount={3} />;
+    case 'offline':
+      return (
+        <NoticeCard
+          illustration="snookered"
+          title={t('venues.offline.uncachedTitle')}
+          message={t('venues.offline.uncachedMessage')}>
+          {retryButton}
+        </NoticeCard>
+      );
     case 'failed':
       return (
-        <NoticeCard illustration="snookered" texts="common.loadFailure">
-          <Button
-            testID="retry"
-            size="medium"
-            icon="refresh"
-            label={t('common.retry')}
-            onPress={search.reload}
-          />
+        <NoticeCard
+          illustration="snookered"
+          title={t('common.loadFailure.title')}
+          message={t('common.loadFailure.message')}>
+          {retryButton}
         </NoticeCard>
       );
     case 'ready':
       return (
-        <NoticeCard illustration="venue" texts="venues.empty">
+        <NoticeCard
+          illustration="venue"
+          title={t('venues.empty.title')}
+          message={t(
+            hasWiderRadius
+              ? 'venues.empty.widerRadius'
+              : 'venues.empty.otherArea',
+          )}>
           <Button
             testID="add-first-venue"
             variant="accent"
@@ -76,7 +73,5 @@ export function EmptyDirectory({
           />
         </NoticeCard>
       );
-    default:
-      return null;
   }
 }

@@ -21,6 +21,7 @@ export function VenueDirectory(): ReactElement {
   const {t} = useTranslation();
   const {search, addVenue, openVenue} = useVenuesViewModel();
   const {venues} = search;
+  const hasErrorCard = search.status === 'failed' && venues.length === 0;
   const markers = venues.slice(0, MAX_MARKER_COUNT).map(venue => ({
     id: venue.id,
     position: venue,
@@ -60,9 +61,7 @@ export function VenueDirectory(): ReactElement {
         paging={search}
         header={
           <>
-            {(search.status === 'offline' || venues.length > 0) && (
-              <VenueSearchBanner search={search} />
-            )}
+            {!hasErrorCard && <VenueSearchBanner search={search} />}
             <SearchArea markers={markers} />
           </>
         }

@@ -1,4 +1,4 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {updateSettings} from 'data/redux/settings';
 import {pressControls} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
@@ -60,6 +60,14 @@ test('a wider radius finds a more distant venue', async () => {
   expect(await screen.findByText('20.0 km')).toBeOnTheScreen();
 });
 
+test('the widest radius does not suggest a wider one', async () => {
+  await renderSearchResults();
+
+  await pressControls('radius-50');
+
+  expect(await screen.findByText('Or search another area.')).toBeOnTheScreen();
+});
+
 test('the end of the list loads the next page, without repeating a venue', async () => {
   const first = buildVenue({name: 'First Club'});
   const second = buildVenue({name: 'Second Club'});
@@ -108,6 +116,26 @@ test('a failed search can be retried', async () => {
   expect(await screen.findByText('The Cue Room')).toBeOnTheScreen();
 });
 
+test('being offline is shown before the first search', async () => {
+  const {services} = await renderVenues(api);
+
+  await act(async () => services.network.setOnline(false));
+
+  expect(screen.getByTestId('offline-banner')).toBeOnTheScreen();
+});
+
+test('a search that did not reach the server can be retried', async () => {
+  serveVenue(api, buildVenue());
+  api.interceptResponse = () => 'drop';
+  await renderSearchResults();
+  await screen.findByText('No saved venues here');
+  api.interceptResponse = null;
+
+  await pressControls('retry');
+
+  expect(await screen.findByText('The Cue Room')).toBeOnTheScreen();
+});
+
 test('after a restart without a connection, the cached venues are listed', async () => {
   serveVenue(api, buildVenue());
   const {services} = await renderSearchResults();
@@ -123,7 +151,7 @@ test('after a restart without a connection, the cached venues are listed', async
   await pressControls('tab-venues');
 
   expect(
-    await screen.findByText(/the venues you looked at before/),
+    await screen.findByText(/from your earlier searches/),
   ).toBeOnTheScreen();
   expect(screen.getByTestId('venue-row')).toHaveTextContent(
     /The Cue Room.*2\.0 km/,

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Card} from 'components/Card';
 import {ChipGroup} from 'components/ChipGroup';
 import {Stepper} from 'components/Stepper';
+import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {styles} from '../styles';
 
@@ -22,7 +23,7 @@ export function BestOfField({value, onChange}: BestOfFieldProps): ReactElement {
       testID: `best-of-${length}`,
     })),
     {
-      value: LONG_MATCH_RANGE.min,
+      value: Math.max(value, LONG_MATCH_RANGE.min),
       label: '…',
       accessibilityLabel: t('play.setup.longerMatch'),
       testID: 'best-of-more',
@@ -33,7 +34,7 @@ export function BestOfField({value, onChange}: BestOfFieldProps): ReactElement {
       <ChipGroup
         label={t('play.setup.bestOf')}
         options={options}
-        value={Math.min(value, LONG_MATCH_RANGE.min)}
+        value={value}
         onChange={onChange}
       />
       {value >= LONG_MATCH_RANGE.min && (
@@ -46,6 +47,9 @@ export function BestOfField({value, onChange}: BestOfFieldProps): ReactElement {
             onChange={onChange}
             {...LONG_MATCH_RANGE}
           />
+          <Text variant="caption" color="textSecondary" align="center">
+            {t('play.setup.framesToWin', {count: Math.ceil(value / 2)})}
+          </Text>
         </Card>
       )}
     </>

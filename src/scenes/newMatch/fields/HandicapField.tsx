@@ -39,6 +39,7 @@ function HandicapForm({playerNames, value, onChange}: HandicapFieldProps) {
     },
   });
   const {field: playerField} = useController({control, name: 'player'});
+  const submitForm = handleSubmit(handicap => onChange(handicap));
 
   return (
     <>
@@ -62,13 +63,15 @@ function HandicapForm({playerNames, value, onChange}: HandicapFieldProps) {
           t('play.handicap.invalidPoints', {max: MAX_POINTS})
         }
         inputMode="numeric"
+        enterKeyHint="done"
         selectTextOnFocus
+        onSubmitEditing={submitForm}
       />
       <Button
         testID="save-handicap"
         variant="accent"
         label={t('common.done')}
-        onPress={handleSubmit(handicap => onChange(handicap))}
+        onPress={submitForm}
       />
       {value && (
         <Button

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo} from 'react';
 import {SectionLabel} from 'components/SectionLabel';
 import {StatRow} from 'components/StatRow';
 import {useAppSelector} from 'data/redux/hooks';
@@ -6,7 +6,8 @@ import {selectMonthStatistics} from 'data/redux/statistics';
 import {getCurrentMonth} from 'domain/record/calendar';
 import {useTranslation} from 'i18n';
 
-export function MonthStatistics(): ReactElement {
+/** Memoised for the same reason as RecentOpponents. */
+export const MonthStatistics = memo(() => {
   const {t} = useTranslation();
   const {won, lost, highestBreak} = useAppSelector(state =>
     selectMonthStatistics(state, getCurrentMonth()),
@@ -28,4 +29,4 @@ export function MonthStatistics(): ReactElement {
       />
     </>
   );
-}
+});

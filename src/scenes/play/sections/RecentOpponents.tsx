@@ -4,7 +4,6 @@ import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
-import {SectionLabel} from 'components/SectionLabel';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectHeadToHeads} from 'data/redux/statistics';
 import type {HeadToHead} from 'domain/record/headToHead';
@@ -41,33 +40,30 @@ export const RecentOpponents = memo(() => {
   const headToHeads = useAppSelector(selectHeadToHeads);
 
   return (
-    <>
-      <SectionLabel>{t('play.recentOpponents')}</SectionLabel>
-      <ListGroup>
-        {headToHeads.slice(0, RECENT_OPPONENT_COUNT).map(headToHead => {
-          const {opponentKey, lastMatch} = headToHead;
-          const name = lastMatch.opponentName;
-          return (
-            <ListRow
-              key={opponentKey}
-              testID="recent-opponent"
-              leading={<Avatar name={name} />}
-              title={name}
-              subtitle={describeHeadToHead(headToHead, t)}
-              onPress={() => navigation.navigate('HeadToHead', {opponentKey})}
-              action={
-                <Button
-                  testID="rematch"
-                  size="small"
-                  label={t('play.rematch')}
-                  aria-label={t('play.rematchWith', {name})}
-                  onPress={() => startRematch(lastMatch)}
-                />
-              }
-            />
-          );
-        })}
-      </ListGroup>
-    </>
+    <ListGroup>
+      {headToHeads.slice(0, RECENT_OPPONENT_COUNT).map(headToHead => {
+        const {opponentKey, lastMatch} = headToHead;
+        const name = lastMatch.opponentName;
+        return (
+          <ListRow
+            key={opponentKey}
+            testID="recent-opponent"
+            leading={<Avatar name={name} />}
+            title={name}
+            subtitle={describeHeadToHead(headToHead, t)}
+            onPress={() => navigation.navigate('HeadToHead', {opponentKey})}
+            action={
+              <Button
+                testID="rematch"
+                size="small"
+                label={t('play.rematch')}
+                aria-label={t('play.rematchWith', {name})}
+                onPress={() => startRematch(lastMatch)}
+              />
+            }
+          />
+        );
+      })}
+    </ListGroup>
   );
 });

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {Text} from 'components/Text';
-import {getPlayerNames, PLAYERS} from 'domain/scoring';
+import {getPlayerNames, PLAYERS, type Player} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {styles} from '../styles';
 import type {ResumableMatch} from '../usePlayViewModel';
@@ -32,53 +32,45 @@ export function ScoreLine({
         scores[player] <= MAX_INLINE_SCORE,
     );
 
-  const [ownerName, opponentName] = PLAYERS.map(player => (
+  const frameScore = `${framesWon.owner} (${match.bestOf}) ${framesWon.opponent}`;
+
+  const renderName = (player: Player) => (
     <Text
       key={player}
       variant={isInline ? 'heading' : 'rowTitle'}
       align={ALIGNMENTS[player]}
       numberOfLines={isInline ? 1 : 3}
-      adjustsFontSizeToFit
-      style={styles.playerColumn}>
+      adjustsFontSizeToFit={isInline}
+      style={styles.playerName}>
       {names[player]}
     </Text>
-  ));
-  const [ownerScore, opponentScore] = PLAYERS.map(player => (
-    <Text
-      key={`${player}-score`}
-      variant="display"
-      align={ALIGNMENTS[player]}
-      allowFontScaling={false}
-      style={!isInline && styles.playerColumn}>
-      {scores[player]}
-    </Text>
-  ));
+  );
+  const renderSide = (player: Player) => (
+    <View style={[styles.side, player === 'opponent' && styles.opponentSide]}>
+      {isInline && renderName(player)}
+      <Text variant="display" allowFontScaling={false}>
+        {scores[player]}
+      </Text>
+    </View>
+  );
 
   return (
     <View>
       {!isInline && (
-        <View style={styles.scoreRow}>
-          {ownerName}
-          {opponentName}
-        </View>
+        <View style={styles.nameRow}>{PLAYERS.map(renderName)}</View>
       )}
       <View style={styles.scoreRow}>
-        {isInline && ownerName}
-        {ownerScore}
+        {renderSide('owner')}
         <View
           accessible
           role="img"
           aria-label={t('play.frameScore', framesWon)}
           style={styles.frameScore}>
-          <Text
-            variant="bodyStrong"
-            color="textMuted"
-            allowFontScaling={
-              false
-            }>{`${framesWon.owner} (${match.bestOf}) ${framesWon.opponent}`}</Text>
+          <Text variant="bodyStrong" color="textMuted" allowFontScaling={false}>
+            {frameScore}
+          </Text>
         </View>
-        {opponentScore}
-        {isInline && opponentName}
+        {renderSide('opponent')}
       </View>
     </View>
   );

@@ -2,6 +2,11 @@ import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
+import {
+  getLocationName,
+  LookupNotice,
+  useLocationLookup,
+} from 'components/LocationField';
 import {SheetRow} from 'components/SheetRow';
 import {TextField} from 'components/TextField';
 import type {Country} from 'domain/geography/types';
@@ -20,10 +25,9 @@ function AreaSearch({country, value, onChange}: AreaFieldProps) {
   const [postcode, setPostcode] = useState('');
   // Null before a search, empty for an unknown postcode, and two for an ambiguous one.
   const [candidates, setCandidates] = useState<District[] | null>(null);
-
-  function selectDistrict(district: District) {
-    onChange({...district.center, name: formatDistrict(district)});
-  }
+  const lookup = useLocationLookup(null, found =>
+    onChange({...found.center, name: getLocationName(found, t)}),
+  );
 
   function searchPostcode() {
     const resolution = resolvePostcode(postcode, country);
@@ -32,15 +36,17 @@ function AreaSearch({country, value, onChange}: AreaFieldProps) {
     } else if (resolution.alternative) {
       setCandidates([resolution.district, resolution.alternative]);
     } else {
-      selectDistrict(resolution.district);
+      lookup.selectDistrict(resolution.district);
     }
   }
 
   return (
     <>
       <TextField
+        ref={lookup.inputRef}
         testID="area-postcode"
         label={t('account.area.postcode')}
+        placeholder={t('account.area.placeholder')}
         hint={t('account.area.hint')}
         error={candidates?.length === 0 ? t('account.area.unknown') : undefined}
         icon="magnify"
@@ -63,7 +69,7 @@ function AreaSearch({country, value, onChange}: AreaFieldProps) {
               testID={`area-${district.country}`}
               title={formatDistrict(district)}
               subtitle={t(`common.countries.${district.country}`)}
-              onPress={() => selectDistrict(district)}
+              onPress={() => lookup.selectDistrict(district)}
             />
           ))}
         </ListGroup>
@@ -76,6 +82,14 @@ function AreaSearch({country, value, onChange}: AreaFieldProps) {
           onPress={searchPostcode}
         />
       )}
+      <Button
+        testID="locate-area"
+        icon="crosshairs-gps"
+        label={t('venues.location.useGps')}
+        loading={lookup.isLocating}
+        onPress={lookup.locateDevice}
+      />
+      <LookupNotice lookup={lookup} />
       {value && (
         <Button
           testID="remove-area"

@@ -1,18 +1,12 @@
 import type {ReactElement} from 'react';
-import {
-  useController,
-  useFormState,
-  useWatch,
-  type Control,
-} from 'react-hook-form';
+import {useController, useWatch, type Control} from 'react-hook-form';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {ChipGroup} from 'components/ChipGroup';
-import {FormTextField} from 'components/FormTextField';
+import {OwnerNameField} from 'components/OwnerNameField';
 import {Text} from 'components/Text';
 import {COUNTRIES} from 'domain/geography/types';
 import {useTranslation} from 'i18n';
-import {getNameErrorMessage} from 'i18n/nameErrors';
 import {SKILLS, type ProfileFormValues} from '../profileForm';
 import {styles} from '../styles';
 
@@ -22,7 +16,6 @@ export function IdentityFields({
   control: Control<ProfileFormValues>;
 }): ReactElement {
   const {t} = useTranslation();
-  const {errors} = useFormState({control});
   const displayName = useWatch({control, name: 'displayName'});
   const country = useController({control, name: 'country'}).field;
   const skill = useController({control, name: 'skill'}).field;
@@ -38,16 +31,11 @@ export function IdentityFields({
           {t('account.profile.visibility')}
         </Text>
       </Card>
-      <FormTextField
+      <OwnerNameField
         testID="display-name"
         control={control}
         name="displayName"
         label={t('account.profile.displayName')}
-        placeholder={t('play.setup.ownerNamePlaceholder')}
-        error={getNameErrorMessage(errors.displayName, t)}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
       />
       <ChipGroup
         layout="grid"

@@ -5,14 +5,13 @@ import {useForm} from 'react-hook-form';
 import {z} from 'zod';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
-import {FormTextField} from 'components/FormTextField';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
+import {OwnerNameField} from 'components/OwnerNameField';
 import {SheetRow} from 'components/SheetRow';
 import {Text} from 'components/Text';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
-import {getNameErrorMessage} from 'i18n/nameErrors';
 import {playerNameSchema} from 'scenes/newMatch/matchForm';
 import type {SettingsViewModel} from '../useSettingsViewModel';
 
@@ -26,22 +25,18 @@ function GuestNameForm({
   onSave: (name: string) => void;
 }) {
   const {t} = useTranslation();
-  const {control, handleSubmit, formState} = useForm({
+  const {control, handleSubmit} = useForm({
     resolver: zodResolver(guestFormSchema),
     defaultValues: {name},
   });
   const submitForm = handleSubmit(values => onSave(values.name));
   return (
     <>
-      <FormTextField
+      <OwnerNameField
         testID="guest-name"
         control={control}
         name="name"
         label={t('play.setup.ownerName')}
-        error={getNameErrorMessage(formState.errors.name, t)}
-        autoCapitalize="words"
-        autoComplete="given-name"
-        autoCorrect={false}
         onSubmitEditing={submitForm}
       />
       <Button

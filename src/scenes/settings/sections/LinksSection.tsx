@@ -62,6 +62,7 @@ export function LinksSection({
           testID="open-about"
           icon="information-outline"
           title={t('account.about.title')}
+          subtitle={t('account.settings.aboutHint')}
           onPress={() => navigation.navigate('About')}
         />
       </ListGroup>

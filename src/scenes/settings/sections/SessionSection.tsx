@@ -3,34 +3,19 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {useConfirm} from 'components/ConfirmDialog';
 import {useToast} from 'components/Toast';
-import {useAppSelector} from 'data/redux/hooks';
 import {useSession} from 'data/session';
-import {selectPendingCount} from 'data/sync';
 import {useTranslation} from 'i18n';
 import {getErrorMessage} from 'i18n/errors';
 import {styles} from '../styles';
+import {useConfirmSignOut} from '../useConfirmSignOut';
 
 export function SessionSection(): ReactElement | null {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const showToast = useToast();
-  const {user, signOut, deleteAccount} = useSession();
-  const pendingCount = useAppSelector(selectPendingCount);
+  const {user, deleteAccount} = useSession();
+  const confirmSignOut = useConfirmSignOut();
   const [isDeleting, setIsDeleting] = useState(false);
-
-  async function confirmSignOut() {
-    const isConfirmed = await confirm({
-      title: t('account.signOut.title'),
-      message:
-        pendingCount > 0
-          ? t('account.signOut.pendingMessage', {count: pendingCount})
-          : t('account.signOut.message'),
-      confirmLabel: t('account.signOut.action'),
-    });
-    if (isConfirmed) {
-      await signOut();
-    }
-  }
 
   async function confirmDeletion() {
     const isConfirmed = await confirm({

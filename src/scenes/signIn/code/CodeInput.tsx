@@ -4,7 +4,7 @@ import {Field} from 'components/Field';
 import {Text} from 'components/Text';
 import {useTranslation} from 'i18n';
 import {styles} from '../styles';
-import {CODE_LENGTH} from './useCodeVerification';
+import {CODE_LENGTH} from './parseCode';
 
 interface CodeInputProps {
   code: string;

@@ -6,11 +6,12 @@ import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {useTranslation} from 'i18n';
 import {styles} from '../styles';
 import type {SignInViewModel} from '../useSignInViewModel';
 import {CodeInput} from './CodeInput';
-import {CODE_LENGTH, useCodeVerification} from './useCodeVerification';
+import {useCodeVerification} from './useCodeVerification';
 import {useSecondsLeft} from './useSecondsLeft';
 
 interface CodeStepProps {
@@ -25,16 +26,16 @@ function formatCountdown(seconds: number): string {
 export function CodeStep({viewModel, resendAt}: CodeStepProps): ReactElement {
   const {t} = useTranslation();
   const showToast = useToast();
-  const {code, error, isVerifying, changeCode, submitCode} =
+  const {code, error, isVerifying, canSubmit, changeCode, submitCode} =
     useCodeVerification(viewModel.email);
   const secondsLeft = useSecondsLeft(resendAt);
 
-  async function resendCode() {
+  const resendCode = useSingleFlight(async () => {
     if (await viewModel.requestCode(viewModel.email)) {
       changeCode('');
       showToast(t('account.signIn.resent'));
     }
-  }
+  });
 
   return (
     <Screen
@@ -47,7 +48,7 @@ export function CodeStep({viewModel, resendAt}: CodeStepProps): ReactElement {
           variant="primary"
           label={t('common.signIn')}
           loading={isVerifying}
-          disabled={code.length < CODE_LENGTH}
+          disabled={!canSubmit}
           onPress={submitCode}
         />
       }>

@@ -1,15 +1,16 @@
 import {useState} from 'react';
-import {useVerifySignInCodeMutation} from 'data/api';
+import {toApiError, useVerifySignInCodeMutation} from 'data/api';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
 import {getErrorMessage} from 'i18n/errors';
-
-export const CODE_LENGTH = 6;
+import {CODE_LENGTH, parseCode} from './parseCode';
 
 interface CodeVerification {
   code: string;
   error: string | undefined;
   isVerifying: boolean;
+  /** False for a refused code, since each submission uses up an attempt. */
+  canSubmit: boolean;
   /** Keeps the digits of `text`, and verifies them once there are six. */
   changeCode: (text: string) => void;
   submitCode: () => void;
@@ -22,6 +23,9 @@ export function useCodeVerification(email: string): CodeVerification {
   const [code, setCode] = useState('');
   // After a success, the screen stays until the account's data is open.
   const isVerifying = verification.isLoading || verification.isSuccess;
+  const isRefused =
+    verification.isError &&
+    toApiError(verification.error).code === 'invalid_code';
 
   async function verifyCode(digits: string) {
     const {data} = await sendVerification({
@@ -33,7 +37,7 @@ export function useCodeVerification(email: string): CodeVerification {
   }
 
   function changeCode(text: string) {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = parseCode(text, code);
     if (isVerifying || digits === code) {
       return;
     }
@@ -48,6 +52,7 @@ export function useCodeVerification(email: string): CodeVerification {
     code,
     error: verification.error && getErrorMessage(verification.error, t),
     isVerifying,
+    canSubmit: code.length === CODE_LENGTH && !isRefused,
     changeCode,
     submitCode: () => verifyCode(code),
   };

@@ -10,6 +10,7 @@ import {FormTextField} from 'components/FormTextField';
 import {Header} from 'components/Header';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {Screen} from 'components/Screen';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {selectIsOnline} from 'data/redux/device';
 import {useAppSelector} from 'data/redux/hooks';
 import {useTranslation} from 'i18n';
@@ -31,7 +32,9 @@ export function EmailStep({
     resolver: zodResolver(emailFormSchema),
     defaultValues: {email: viewModel.email},
   });
-  const submitForm = handleSubmit(({email}) => viewModel.requestCode(email));
+  const submitForm = useSingleFlight(
+    handleSubmit(({email}) => viewModel.requestCode(email)),
+  );
 
   // The form is the footer, so that the keyboard covers the hero and not the field.
   const form = (

@@ -12,7 +12,7 @@ import {styles} from '../styles';
 // Coordinates are in a 360 by 196 drawing, which is scaled to `width`.
 const DRAWING = {width: 360, height: 196};
 const BALL_SIZE = 13;
-const CENTRE_Y = 98;
+const CENTER_Y = 98;
 const POCKETS = [
   [16, 16],
   [180, 12],
@@ -26,17 +26,17 @@ const REDS = [0, 1, 2, 3, 4].flatMap(row =>
   Array.from({length: row + 1}, (_, index) => ({
     value: 1 as const,
     x: 254 + row * BALL_SIZE * 0.88,
-    y: CENTRE_Y + (index - row / 2) * BALL_SIZE,
+    y: CENTER_Y + (index - row / 2) * BALL_SIZE,
   })),
 );
 const OTHER_BALLS = [
   {value: 'cue', x: 66, y: 114},
   {value: 2, x: 82, y: 130},
   {value: 3, x: 82, y: 66},
-  {value: 4, x: 82, y: CENTRE_Y},
-  {value: 5, x: 180, y: CENTRE_Y},
-  {value: 6, x: 240, y: CENTRE_Y},
-  {value: 7, x: 323, y: CENTRE_Y},
+  {value: 4, x: 82, y: CENTER_Y},
+  {value: 5, x: 180, y: CENTER_Y},
+  {value: 6, x: 240, y: CENTER_Y},
+  {value: 7, x: 323, y: CENTER_Y},
 ] as const;
 const BALLS: BallPosition[] = [...REDS, ...OTHER_BALLS].map(ball => ({
   ...ball,
