@@ -4,7 +4,6 @@ export const venues: typeof english = {
   add: 'Club eintragen',
   confirmedRecently: 'Kürzlich bestätigt',
   tableCount: {one: '1 Tisch', other: '%{count} Tische'},
-  showMore: 'Mehr anzeigen',
   signedOut: {
     title: 'Finde deinen nächsten Tisch',
     message:

@@ -2,7 +2,6 @@ export const venues = {
   add: 'Add venue',
   confirmedRecently: 'Confirmed recently',
   tableCount: {one: '1 table', other: '%{count} tables'},
-  showMore: 'Show more',
   signedOut: {
     title: 'Find your next table',
     message:

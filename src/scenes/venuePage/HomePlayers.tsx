@@ -37,7 +37,7 @@ export function HomePlayers({venueId}: {venueId: string}): ReactElement {
         <Button
           testID="more-home-players"
           size="medium"
-          label={t('venues.showMore')}
+          label={t('common.showMore')}
           loading={isLoadingMore}
           onPress={loadMore}
         />
