@@ -83,7 +83,12 @@ export function PlayerPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: {flex: 1, justifyContent: 'center', padding: 0},
+  panel: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: 0,
+    paddingTop: spacing.xs,
+  },
   badgeSlot: {
     alignItems: 'center',
     justifyContent: 'flex-end',

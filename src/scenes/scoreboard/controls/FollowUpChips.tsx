@@ -35,7 +35,7 @@ export function FollowUpChips({
             variant={isDense ? 'tag' : 'captionStrong'}
             align="center"
             numberOfLines={2}
-            style={styles.label}>
+            style={isDense && styles.denseLabel}>
             {t(`scoreboard.shots.${kind}`)}
           </FittedText>
         </Touchable>
@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: 66,
     height: sizes.touchTarget,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 6,
     borderRadius: radii.sm,
@@ -60,5 +61,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.raised,
   },
   denseChip: {minWidth: 47, paddingHorizontal: 0},
-  label: {letterSpacing: 0},
+  // Wrapping early keeps a label clear of the chip's border.
+  denseLabel: {maxWidth: 60, letterSpacing: 0},
 });
