@@ -45,6 +45,7 @@ test('the charts follow the filter by reds down to each frame', async ({
   await expect(page.getByTestId('frame-win-rate')).toHaveText('33%');
 
   await clickControls(page, 'match-row');
+  await page.getByTestId('lead-chart').first().scrollIntoViewIfNeeded();
   await expect(page.getByTestId('lead-chart')).toHaveCount(3);
 });
 
