@@ -21,15 +21,13 @@ import {colors} from 'theme';
 
 function OverlayProviders({children}: PropsWithChildren) {
   return (
-    <ToastProvider>
-      <ConfirmDialogProvider>
-        <SheetProvider>
-          <RulesSheetProvider>
-            <ReportSheetProvider>{children}</ReportSheetProvider>
-          </RulesSheetProvider>
-        </SheetProvider>
-      </ConfirmDialogProvider>
-    </ToastProvider>
+    <ConfirmDialogProvider>
+      <SheetProvider>
+        <RulesSheetProvider>
+          <ReportSheetProvider>{children}</ReportSheetProvider>
+        </RulesSheetProvider>
+      </SheetProvider>
+    </ConfirmDialogProvider>
   );
 }
 
@@ -41,17 +39,20 @@ export function AppProviders({
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesProvider services={services}>
-          <DataProvider>
-            <LanguageProvider>
-              <ErrorBoundary>
-                <NavigationProvider>
-                  <OverlayProviders>
-                    <StorageNotice>{children}</StorageNotice>
-                  </OverlayProviders>
-                </NavigationProvider>
-              </ErrorBoundary>
-            </LanguageProvider>
-          </DataProvider>
+          {/* DataProvider remounts its children when the account changes. */}
+          <ToastProvider>
+            <DataProvider>
+              <LanguageProvider>
+                <ErrorBoundary>
+                  <NavigationProvider>
+                    <OverlayProviders>
+                      <StorageNotice>{children}</StorageNotice>
+                    </OverlayProviders>
+                  </NavigationProvider>
+                </ErrorBoundary>
+              </LanguageProvider>
+            </DataProvider>
+          </ToastProvider>
         </ServicesProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

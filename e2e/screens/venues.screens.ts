@@ -1,4 +1,4 @@
-import type {Page, Route} from '@playwright/test';
+import type {Route} from '@playwright/test';
 import {getSampleVenue} from '../../dev/sampleData/venues';
 import {createAccount, openAsGuest, openSignedIn} from '../support/accounts';
 import {expectVisible} from '../support/expectVisible';

@@ -101,6 +101,7 @@ export const account: typeof english = {
     title: 'Dein Konto löschen?',
     message:
       'Profil, Matches, Breaks, Nachrichten und Einladungen werden endgültig gelöscht, auch auf diesem Handy. Deine eingetragenen Clubs bleiben, ohne deinen Namen.',
+    done: 'Dein Konto wurde gelöscht.',
     failed: 'Dein Konto wurde nicht gelöscht. %{reason}',
   },
   storage: {

@@ -98,6 +98,7 @@ export const account = {
     title: 'Delete your account?',
     message:
       'Your profile, matches, breaks, messages and invites are removed for good, from this phone too. Venues you added stay, without your name.',
+    done: 'Your account has been deleted.',
     failed: "Your account wasn't deleted. %{reason}",
   },
   storage: {

@@ -131,6 +131,15 @@ test('a confirmed deletion removes the account', async () => {
   expect(api.listRequests('DELETE /me')).toHaveLength(1);
 });
 
+test('Sign-in says that the account was deleted', async () => {
+  await openSignedIn();
+  await pressControls('delete-account', 'dialog-confirm');
+  await screen.findByTestId('email');
+  expect(
+    await screen.findByText('Your account has been deleted.'),
+  ).toBeOnTheScreen();
+});
+
 test('a cancelled deletion does not start', async () => {
   await openSignedIn();
   await pressControls('delete-account', 'dialog-cancel');

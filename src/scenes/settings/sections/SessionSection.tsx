@@ -30,6 +30,7 @@ export function SessionSection(): ReactElement | null {
     setIsDeleting(true);
     try {
       await deleteAccount();
+      showToast(t('account.deletion.done'));
     } catch (error) {
       setIsDeleting(false);
       showToast(
