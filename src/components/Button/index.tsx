@@ -33,6 +33,7 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: ButtonSize;
   icon?: IconName;
   color?: ColorName;
+  numberOfLines?: number;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
 }
@@ -43,6 +44,7 @@ export function Button({
   size = variant === 'primary' ? 'large' : 'regular',
   icon,
   color = LABEL_COLORS[variant],
+  numberOfLines = 2,
   loading = false,
   disabled,
   style,
@@ -67,7 +69,7 @@ export function Button({
         variant={LABEL_VARIANTS[size]}
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={numberOfLines}
         style={styles.label}>
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {doublePress} from '../../../dev/testing/doublePress';
 import {BLACK_ON, YELLOW_ON} from '../../../dev/testing/frameFixtures';
 import {pressControls} from '../../../dev/testing/interactions';
@@ -53,6 +53,47 @@ test('a tie asks who plays first on the respotted black', async () => {
   await pressShots('7 @B');
 
   expect(screen.getByText('Jo is on the black')).toBeOnTheScreen();
+});
+
+describe('after the pot that ends the frame', () => {
+  function tapControl(testId: string, pageX: number, timeStamp: number) {
+    return act(async () =>
+      fireEvent.press(screen.getByTestId(testId), {
+        timeStamp,
+        nativeEvent: {pageX, pageY: 650},
+      }),
+    );
+  }
+
+  test.each([
+    {
+      title: 'a double tap keeps the result',
+      pageX: 325,
+      delayMs: 150,
+      expectedFrame: 1,
+    },
+    {
+      title: 'an immediate tap elsewhere starts the next frame',
+      pageX: 250,
+      delayMs: 150,
+      expectedFrame: 2,
+    },
+    {
+      title: 'a later tap at the same position starts the next frame',
+      pageX: 320,
+      delayMs: 600,
+      expectedFrame: 2,
+    },
+  ])('$title', async ({pageX, delayMs, expectedFrame}) => {
+    await renderScoreboard(CLEARING, {redsStart: 6});
+    await tapControl('ball-7', 320, 0);
+
+    await tapControl('next-frame', pageX, delayMs);
+
+    expect(
+      screen.getByText(`Frame ${expectedFrame} · Best of 3`),
+    ).toBeOnTheScreen();
+  });
 });
 
 describe('the menu', () => {

@@ -27,6 +27,7 @@ import {useTranslation} from 'i18n';
 import {formatShotLabel} from 'i18n/shotLabel';
 import {useServices} from 'services/context';
 import {recordShotWithFeedback, selectNewPersonalBest} from './shotFeedback';
+import {useDoubleTapGuard, type PressHandler} from './useDoubleTapGuard';
 
 /** The kinds of shot that a sheet collects details for. */
 type SheetKind = 'editTable' | 'enteredBreak' | 'endFrame';
@@ -34,7 +35,7 @@ type SheetKind = 'editTable' | 'enteredBreak' | 'endFrame';
 interface ShotControlProps {
   'aria-label': string;
   disabled: boolean;
-  onPress: () => void;
+  onPress: PressHandler;
 }
 
 export interface ScoreboardViewModel {
@@ -55,7 +56,7 @@ export interface ScoreboardViewModel {
   undoLastShot(): void;
   confirmRerack(): Promise<void>;
   toggleVoice(): void;
-  openNextFrame(): void;
+  openNextFrame: PressHandler;
   openHistory(): void;
   openSummary(): void;
 }
@@ -91,6 +92,7 @@ export function useScoreboardViewModel(
   const frame = matchState.currentFrame;
   const latestBreak = listBreaks(frame).pop() ?? null;
   const markableBreak = useMarkableBreak(match, latestBreak);
+  const guardPress = useDoubleTapGuard(frame.phase);
 
   function openSummary() {
     navigation.navigate('MatchSummary');
@@ -130,7 +132,7 @@ export function useScoreboardViewModel(
     getShotControlProps: shot => ({
       'aria-label': formatShotLabel(shot, t),
       disabled: !isShotLegal(match, frame, shot),
-      onPress: () => playShot(shot),
+      onPress: guardPress(() => playShot(shot)),
     }),
     playShot,
     undoLastShot: () => {
@@ -139,7 +141,7 @@ export function useScoreboardViewModel(
     },
     confirmRerack,
     toggleVoice: () => dispatch(setVoiceEnabled(!match.voiceEnabled)),
-    openNextFrame: () => dispatch(startNextFrame()),
+    openNextFrame: guardPress(() => dispatch(startNextFrame())),
     openHistory: () => navigation.navigate('FrameHistory'),
     openSummary,
   };

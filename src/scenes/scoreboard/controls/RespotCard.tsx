@@ -1,16 +1,24 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Ball} from 'components/Ball';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
 import {BLACK, PLAYERS} from 'domain/scoring';
+import {countCodePoints} from 'domain/text';
 import {useTranslation} from 'i18n';
+import {radii, sizes, spacing} from 'theme';
 import {FittedText} from '../board/FittedText';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {cardStyles} from './cardStyles';
 
+const MAX_FULL_SIZE_NAME_LENGTH = 14;
+
 export function RespotCard({viewModel}: ViewModelProps): ReactElement {
   const {t} = useTranslation();
+  const hasLongName = PLAYERS.some(
+    player =>
+      countCodePoints(viewModel.names[player]) > MAX_FULL_SIZE_NAME_LENGTH,
+  );
   return (
     <Card variant="cloth" style={cardStyles.card}>
       <View style={cardStyles.row}>
@@ -37,10 +45,23 @@ export function RespotCard({viewModel}: ViewModelProps): ReactElement {
             aria-label={t('scoreboard.respot.first', {
               name: viewModel.names[player],
             })}
-            style={cardStyles.flexible}
+            size={hasLongName ? 'small' : 'regular'}
+            numberOfLines={3}
+            style={styles.button}
           />
         ))}
       </View>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minHeight: sizes.control,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.md,
+  },
+});
