@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import type {ReactElement} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {useEffect, type ReactElement} from 'react';
+import {useController, useForm, useWatch} from 'react-hook-form';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/ChipGroup';
@@ -17,19 +17,31 @@ export type ReportSubject = Pick<ReportInput, 'subjectType' | 'subjectId'>;
 
 interface ReportFormProps {
   subject: ReportSubject;
+  /** Unsent comments by subject ID. They outlive the form, which unmounts with its sheet. */
+  draftComments: Map<string, string>;
   onSent: () => void;
 }
 
-export function ReportForm({subject, onSent}: ReportFormProps): ReactElement {
+export function ReportForm({
+  subject,
+  draftComments,
+  onSent,
+}: ReportFormProps): ReactElement {
+  const {subjectId} = subject;
   const {t} = useTranslation();
   const showToast = useToast();
   const [createReport, {error: requestError}] = useCreateReportMutation();
   const {control, handleSubmit, formState} = useForm({
     resolver: zodResolver(reportSchema),
-    defaultValues: {comment: ''},
+    defaultValues: {comment: draftComments.get(subjectId) ?? ''},
   });
   const {errors, isSubmitting} = formState;
   const {field: reasonField} = useController({control, name: 'reason'});
+  const comment = useWatch({control, name: 'comment'});
+
+  useEffect(() => {
+    draftComments.set(subjectId, comment);
+  }, [comment, draftComments, subjectId]);
 
   const submitReport = useSingleFlight(
     handleSubmit(async values => {
@@ -37,6 +49,7 @@ export function ReportForm({subject, onSent}: ReportFormProps): ReactElement {
         reportInput: {...subject, ...values},
       });
       if (!error) {
+        draftComments.delete(subjectId);
         showToast(t('community.report.done'));
         onSent();
       }

@@ -26,6 +26,7 @@ export function ReportSheetProvider({
   // `subject` stays set while the sheet closes.
   const [subject, setSubject] = useState<ReportSubject>();
   const [isOpen, setIsOpen] = useState(false);
+  const [draftComments] = useState(() => new Map<string, string>());
   const closeSheet = () => setIsOpen(false);
   const openSheet = useCallback((newSubject: ReportSubject) => {
     setSubject(newSubject);
@@ -41,7 +42,12 @@ export function ReportSheetProvider({
           visible={isOpen}
           title={t(`community.report.titles.${subject.subjectType}`)}
           onClose={closeSheet}>
-          <ReportForm subject={subject} onSent={closeSheet} />
+          <ReportForm
+            key={subject.subjectId}
+            subject={subject}
+            draftComments={draftComments}
+            onSent={closeSheet}
+          />
         </Sheet>
       )}
     </OpenReportContext>

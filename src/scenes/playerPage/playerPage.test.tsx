@@ -88,3 +88,15 @@ test('a refused report keeps its comment', async () => {
   await screen.findByText(/20 reports a day/);
   expect(screen.getByTestId('report-comment')).toHaveDisplayValue('Sells cues');
 });
+
+test('a reopened report keeps its unsent comment', async () => {
+  await openPlayerMenu();
+  await pressControls('menu-report');
+  await fillField('report-comment', 'Sells cues');
+
+  await pressControls('close-sheet', 'player-menu', 'menu-report');
+
+  expect(await screen.findByTestId('report-comment')).toHaveDisplayValue(
+    'Sells cues',
+  );
+});
