@@ -14,6 +14,7 @@ import {StorageNotice} from 'components/StorageNotice';
 import {ToastProvider} from 'components/Toast';
 import {DataProvider} from 'data/DataProvider';
 import {LanguageProvider} from 'i18n/LanguageProvider';
+import {GuestTabProvider} from 'navigation/GuestTabProvider';
 import {NavigationProvider} from 'navigation/NavigationProvider';
 import {ServicesProvider} from 'services/context';
 import type {Services} from 'services/types';
@@ -41,17 +42,19 @@ export function AppProviders({
         <ServicesProvider services={services}>
           {/* DataProvider remounts its children when the account changes. */}
           <ToastProvider>
-            <DataProvider>
-              <LanguageProvider>
-                <ErrorBoundary>
-                  <NavigationProvider>
-                    <OverlayProviders>
-                      <StorageNotice>{children}</StorageNotice>
-                    </OverlayProviders>
-                  </NavigationProvider>
-                </ErrorBoundary>
-              </LanguageProvider>
-            </DataProvider>
+            <GuestTabProvider>
+              <DataProvider>
+                <LanguageProvider>
+                  <ErrorBoundary>
+                    <NavigationProvider>
+                      <OverlayProviders>
+                        <StorageNotice>{children}</StorageNotice>
+                      </OverlayProviders>
+                    </NavigationProvider>
+                  </ErrorBoundary>
+                </LanguageProvider>
+              </DataProvider>
+            </GuestTabProvider>
           </ToastProvider>
         </ServicesProvider>
       </SafeAreaProvider>

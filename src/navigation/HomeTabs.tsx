@@ -9,6 +9,7 @@ import {PlayScene} from 'scenes/play';
 import {PlayersScene} from 'scenes/players';
 import {RecordScene} from 'scenes/record';
 import {VenuesScene} from 'scenes/venues';
+import {useGuestTab} from './GuestTabProvider';
 import type {HomeTabParamList} from './routes';
 import {TabBar} from './TabBar';
 import {useNotificationTaps} from './useNotificationTaps';
@@ -25,10 +26,15 @@ export function HomeTabs(): ReactElement {
   const inboxCount = useInboxCount();
   const tabBarBadge =
     inboxCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : inboxCount;
+  const {initialTab, handleTabFocus} = useGuestTab();
   useNotificationTaps();
 
   return (
-    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+    <Tabs.Navigator
+      initialRouteName={initialTab}
+      screenListeners={({route}) => ({focus: () => handleTabFocus(route.name)})}
+      tabBar={renderTabBar}
+      screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Play" component={PlayScene} />
       <Tabs.Screen name="Record" component={RecordScene} />
       <Tabs.Screen name="Venues" component={VenuesScene} />

@@ -62,6 +62,20 @@ test('a returning player goes straight to Play', async () => {
   expect(await screen.findByTestId('new-match')).toBeOnTheScreen();
 });
 
+test('a guest returns to the tab from which they signed in', async () => {
+  api.createSession({email: EMAIL});
+  await launchApp();
+  await pressControls('continue-as-guest', 'tab-venues', 'sign-in');
+  await fillField('email', EMAIL);
+  await pressControls('send-code');
+  await screen.findByTestId('code');
+
+  await fillField('code', String(api.getSignInCode(EMAIL)));
+
+  expect(await screen.findByTestId('tab-venues')).toBeSelected();
+  expect(screen.queryByTestId('signed-out-state')).toBeNull();
+});
+
 test('a code can be pasted with the text around it', async () => {
   const code = await receiveCode();
   await fillField('code', `Code: ${code.slice(0, 3)} ${code.slice(3)}.`);
