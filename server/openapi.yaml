@@ -744,9 +744,9 @@ paths:
       tags: [Inbox]
       summary: List the events that still need attention, newest first
       description: >-
-        Unread messages, unanswered invites and shared results, and accepted
-        invites of the user that have not ended. Background fetch shows each of
-        them once.
+        Unread messages, unanswered invites and shared results, and, until the
+        invite's end, the other player's acceptance, decline or cancellation of a
+        game. Background fetch shows each of them once.
       responses:
         '200':
           description: Up to 50 events.
@@ -1208,6 +1208,12 @@ components:
         user: {$ref: '#/components/schemas/User'}
         cursor: {type: string}
         hasMore: {type: boolean}
+        isCursorReset:
+          type: boolean
+          description: >-
+            True if the request's cursor was ahead of the server, as after a database
+            restore. This page then starts at the first change, and the client
+            uploads its records again.
     ActiveMatch:
       allOf:
         - $ref: '#/components/schemas/MatchBase'
@@ -1484,7 +1490,7 @@ components:
       type: object
       description: >-
         `id` is that of the message, invite or shared result, and `fromId` is the
-        other player. `threadRead` and `inviteClosed` go to sockets only.
+        other player. `threadRead` and `inviteWithdrawn` go to sockets only.
       required: [type, id, fromId]
       properties:
         type:
@@ -1493,7 +1499,9 @@ components:
             - message
             - invite
             - inviteAccepted
-            - inviteClosed
+            - inviteDeclined
+            - inviteWithdrawn
+            - gameCancelled
             - sharedResult
             - threadRead
         id: {type: string, format: uuid}

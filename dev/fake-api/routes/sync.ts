@@ -58,6 +58,9 @@ function putBreak(account: Account, record: BreakRecord): UploadResult {
 }
 
 function getChanges(account: Account, cursor: number): Changes {
+  if (cursor > account.changeCount) {
+    return {...getChanges(account, 0), isCursorReset: true};
+  }
   const nextCursor = Math.min(cursor + PAGE_SIZE, account.changeCount);
   const isInPage = (changeNumber: number) =>
     changeNumber > cursor && changeNumber <= nextCursor;

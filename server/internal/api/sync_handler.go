@@ -59,6 +59,9 @@ func (h *SyncHandler) GetChanges(ctx context.Context, request openapi.GetChanges
 		Cursor:  strconv.FormatInt(changes.Cursor, 10),
 		HasMore: changes.HasMore,
 	}
+	if changes.IsCursorReset {
+		response.IsCursorReset = new(true)
+	}
 	if changes.HasProfileChange {
 		user, err := h.Accounts.Get(ctx, getUserID(ctx))
 		if err != nil {

@@ -27,6 +27,12 @@ const pendingEventsSQL = `
 	SELECT @inviteAccepted, id, to_id, updated_at
 	FROM invites WHERE from_id = @user AND status = 'accepted' AND ends_at > @now
 	UNION ALL
+	SELECT @inviteDeclined, id, to_id, updated_at
+	FROM invites WHERE from_id = @user AND status = 'declined' AND ends_at > @now
+	UNION ALL
+	SELECT @gameCancelled, id, game_cancelled_by, updated_at
+	FROM invites WHERE @user IN (from_id, to_id) AND game_cancelled_by <> @user AND ends_at > @now
+	UNION ALL
 	SELECT @sharedResult, id, from_id, created_at
 	FROM shared_results WHERE to_id = @user AND snapshot IS NOT NULL`
 
@@ -70,6 +76,8 @@ func selectPendingEvents(db *gorm.DB, userID uuid.UUID, now time.Time) *gorm.DB 
 		sql.Named("message", realtime.EventMessage),
 		sql.Named("invite", realtime.EventInvite),
 		sql.Named("inviteAccepted", realtime.EventInviteAccepted),
+		sql.Named("inviteDeclined", realtime.EventInviteDeclined),
+		sql.Named("gameCancelled", realtime.EventGameCancelled),
 		sql.Named("sharedResult", realtime.EventSharedResult),
 	)
 	return db.Table("(?) AS events", events).

@@ -102,6 +102,9 @@ func (s *Service) storeStatus(tx *gorm.DB, userID uuid.UUID, invite Invite, stat
 	if status == StatusAccepted {
 		changes.ToID = &userID
 	}
+	if isCancellingGame {
+		changes.GameCancelledBy = &userID
+	}
 	if err := tx.Model(&Invite{}).Where("id = ?", invite.ID).Updates(changes).Error; err != nil {
 		return fmt.Errorf("set invite status to %s: %w", status, err)
 	}
@@ -117,9 +120,23 @@ func notifyOtherPlayer(batch *notification.Batch, userID uuid.UUID, invite Invit
 	if otherID == userID {
 		otherID = *invite.ToID
 	}
-	if invite.Status == StatusAccepted {
-		return batch.Add(otherID, realtime.Event{Type: realtime.EventInviteAccepted, ID: invite.ID, FromID: userID})
+	event := realtime.Event{Type: getEventType(invite), ID: invite.ID, FromID: userID}
+	if event.Type == realtime.EventInviteWithdrawn {
+		batch.AddSilent(otherID, event)
+		return nil
 	}
-	batch.AddSilent(otherID, realtime.Event{Type: realtime.EventInviteClosed, ID: invite.ID, FromID: userID})
-	return nil
+	return batch.Add(otherID, event)
+}
+
+func getEventType(invite Invite) realtime.EventType {
+	switch {
+	case invite.Status == StatusAccepted:
+		return realtime.EventInviteAccepted
+	case invite.Status == StatusDeclined:
+		return realtime.EventInviteDeclined
+	case invite.GameCancelledBy != nil:
+		return realtime.EventGameCancelled
+	default:
+		return realtime.EventInviteWithdrawn
+	}
 }

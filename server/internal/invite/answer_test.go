@@ -40,8 +40,8 @@ func TestEachAnswerReachesTheOtherPlayersSocket(t *testing.T) {
 		expectedType realtime.EventType
 	}{
 		"accept":  {jo, alex, realtime.EventInviteAccepted},
-		"decline": {jo, alex, realtime.EventInviteClosed},
-		"cancel":  {alex, jo, realtime.EventInviteClosed},
+		"decline": {jo, alex, realtime.EventInviteDeclined},
+		"cancel":  {alex, jo, realtime.EventInviteWithdrawn},
 	} {
 		invite := alex.CreateInvite(server.NewDirectInviteInput(jo))
 		socket := test.other.ConnectSocket()

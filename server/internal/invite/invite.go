@@ -52,6 +52,8 @@ type Invite struct {
 	Status    Status
 	CreatedAt time.Time
 	UpdatedAt time.Time `gorm:"autoUpdateTime:false"`
+	// GameCancelledBy is nil unless a player cancelled the invite after its acceptance.
+	GameCancelledBy *uuid.UUID
 }
 
 // Venue is the part of a venue that an Invite shows.

@@ -106,7 +106,7 @@ func TestPayloadHoldsOnlyTheTokenAndIDs(t *testing.T) {
 	assert.JSONEq(t, fmt.Sprintf(`{"token": %q, "event": {"type": "message", "id": %q, "fromId": %q}}`, joToken, id, fromID), string(actual))
 }
 
-func TestOfTheAnswersOnlyAnAcceptanceIsPushed(t *testing.T) {
+func TestAnswersArePushedAndReadReceiptsAreNot(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t, pushtest.NewGateway(t))
 	accepted, declined := f.jo.CreateInvite(f.server.NewDirectInviteInput(f.alex)), f.jo.CreateInvite(f.server.NewDirectInviteInput(f.alex))
@@ -116,7 +116,21 @@ func TestOfTheAnswersOnlyAnAcceptanceIsPushed(t *testing.T) {
 	f.alex.AnswerInvite(declined.ID, "decline").RequireStatus(http.StatusOK)
 	f.alex.MarkThreadRead(f.jo)
 
-	event := realtime.Event{Type: realtime.EventInviteAccepted, ID: accepted.ID, FromID: f.alex.ID}
+	assert.ElementsMatch(t, []push.Payload{
+		{Token: joToken, Event: realtime.Event{Type: realtime.EventInviteAccepted, ID: accepted.ID, FromID: f.alex.ID}},
+		{Token: joToken, Event: realtime.Event{Type: realtime.EventInviteDeclined, ID: declined.ID, FromID: f.alex.ID}},
+	}, f.drainOutbox(t))
+}
+
+func TestCancelledGameIsPushed(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t, pushtest.NewGateway(t))
+	game := f.alex.CreateInvite(f.server.NewDirectInviteInput(f.jo))
+	f.jo.AnswerInvite(game.ID, "accept").RequireStatus(http.StatusOK)
+
+	f.alex.AnswerInvite(game.ID, "cancel").RequireStatus(http.StatusOK)
+
+	event := realtime.Event{Type: realtime.EventGameCancelled, ID: game.ID, FromID: f.alex.ID}
 	assert.Equal(t, []push.Payload{{Token: joToken, Event: event}}, f.drainOutbox(t))
 }
 

@@ -10,12 +10,14 @@ type EventType string
 
 // The event types of the API's InboxEvent schema.
 const (
-	EventMessage        EventType = "message"
-	EventInvite         EventType = "invite"
-	EventInviteAccepted EventType = "inviteAccepted"
-	EventInviteClosed   EventType = "inviteClosed"
-	EventSharedResult   EventType = "sharedResult"
-	EventThreadRead     EventType = "threadRead"
+	EventMessage         EventType = "message"
+	EventInvite          EventType = "invite"
+	EventInviteAccepted  EventType = "inviteAccepted"
+	EventInviteDeclined  EventType = "inviteDeclined"
+	EventInviteWithdrawn EventType = "inviteWithdrawn"
+	EventGameCancelled   EventType = "gameCancelled"
+	EventSharedResult    EventType = "sharedResult"
+	EventThreadRead      EventType = "threadRead"
 )
 
 // Event is a change that the user FromID made to another user's inbox.

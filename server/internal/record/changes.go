@@ -25,6 +25,8 @@ type Changes struct {
 	// Cursor is the change number up to which this page is complete.
 	Cursor  int64
 	HasMore bool
+	// IsCursorReset means that the requested cursor was above the owner's last change number.
+	IsCursorReset bool
 }
 
 // ListChanges returns the owner's changes whose number is above cursor, oldest first.
@@ -50,12 +52,13 @@ func readPage(tx *gorm.DB, ownerID uuid.UUID, cursor int64) (Changes, error) {
 	if cursor == owner.LastChangeNumber {
 		return Changes{Matches: []*MatchRecord{}, Breaks: []*BreakRecord{}, Cursor: cursor}, nil
 	}
-	if cursor > owner.LastChangeNumber {
+	isCursorReset := cursor > owner.LastChangeNumber
+	if isCursorReset {
 		// The database was restored from a backup, so the client starts over.
 		cursor = 0
 	}
 
-	changes := Changes{HasProfileChange: owner.ProfileChangeNumber > cursor}
+	changes := Changes{HasProfileChange: owner.ProfileChangeNumber > cursor, IsCursorReset: isCursorReset}
 	if changes.Cursor, err = findPageEnd(tx, owner, cursor); err != nil {
 		return Changes{}, err
 	}

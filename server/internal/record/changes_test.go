@@ -27,7 +27,10 @@ func TestCursorAheadOfTheServerStartsOver(t *testing.T) {
 	_, alex, now := startWithUser(t)
 	alex.UploadBreaks(apitest.NewBreak(72, now))
 
-	assert.Len(t, alex.PullChanges("1000").Breaks, 1)
+	changes := alex.PullChanges("1000")
+
+	assert.Len(t, changes.Breaks, 1)
+	assert.Equal(t, new(true), changes.IsCursorReset)
 }
 
 func TestChangesOmitAnUnchangedProfile(t *testing.T) {

@@ -40,7 +40,7 @@ function runOncePerEvent(
 export function notifyOnce(event: PushMessage): AppThunk<Promise<void>> {
   return async (_dispatch, getState, {services}) => {
     const {type} = event;
-    if (type === 'inviteClosed' || type === 'threadRead') {
+    if (type === 'inviteWithdrawn' || type === 'threadRead') {
       return;
     }
     const t = getTranslator(

@@ -1,4 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
+import type {InboxEvent} from 'data/api';
 import {pagedApi} from 'data/community/pagedEndpoints';
 import {
   JO,
@@ -8,6 +9,7 @@ import {
 import {setUpDevices} from '../../../dev/testing/setUpDevices';
 import type {TestDevice} from '../../../dev/testing/TestDevice';
 import {receiveInboxEvent} from './receiveInboxEvent';
+import {inboxShown} from './visibleContent';
 
 const {api, launchSignedIn} = setUpDevices();
 const {getPlayer, threadPages} = pagedApi.endpoints;
@@ -51,3 +53,25 @@ test("an event that precedes its thread's outdated response causes a refetch", a
 
   await waitForCachedMessage(device);
 });
+
+test.each([
+  ['inviteDeclined', 'en', 'Invitation declined'],
+  ['inviteDeclined', 'de', 'Einladung abgelehnt'],
+  ['gameCancelled', 'en', 'Game cancelled'],
+  ['gameCancelled', 'de', 'Spiel abgesagt'],
+] as const)(
+  '%s notifies once in %s, even while the Inbox is visible',
+  async (type, language, expectedTitle) => {
+    const {dispatch, services} = await launchSignedIn();
+    services.locale.languageCodes = [language];
+    dispatch(inboxShown());
+    const event: InboxEvent = {type, id: 'invite-1', fromId: JO.id};
+
+    await dispatch(receiveInboxEvent(event));
+    await dispatch(receiveInboxEvent(event));
+
+    expect(services.notifications.shown).toMatchObject([
+      {title: expectedTitle},
+    ]);
+  },
+);

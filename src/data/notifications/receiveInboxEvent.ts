@@ -9,7 +9,9 @@ const STALE_TAGS: Record<InboxEvent['type'], CacheTag[]> = {
   message: ['Inbox', 'Messages'],
   invite: ['Inbox', 'Invites'],
   inviteAccepted: ['Inbox', 'Invites'],
-  inviteClosed: ['Inbox', 'Invites'],
+  inviteDeclined: ['Inbox', 'Invites'],
+  inviteWithdrawn: ['Inbox', 'Invites'],
+  gameCancelled: ['Inbox', 'Invites'],
   sharedResult: ['Inbox'],
   threadRead: ['Messages'],
 };

@@ -6,6 +6,11 @@ interface VisibleContentState {
   threadPlayerId: string | null;
 }
 
+/** A declined invite or a cancelled game is listed only in its thread. */
+export function isListedInInbox({type}: InboxEvent): boolean {
+  return type !== 'inviteDeclined' && type !== 'gameCancelled';
+}
+
 const initialState: VisibleContentState = {
   isInboxVisible: false,
   threadPlayerId: null,
@@ -33,7 +38,8 @@ const slice = createSlice({
   },
   selectors: {
     selectIsEventVisible: (state, event: InboxEvent) =>
-      state.isInboxVisible || state.threadPlayerId === event.fromId,
+      state.threadPlayerId === event.fromId ||
+      (state.isInboxVisible && isListedInInbox(event)),
   },
 });
 

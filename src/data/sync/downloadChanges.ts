@@ -11,6 +11,8 @@ import {
   resetCursorForUnreadableRecords,
   writeCursor,
 } from './cursor';
+import {requeueEntries} from './requeueEntries';
+import {selectSyncedEntries} from './selectors';
 import {downloadProgressed} from './slice';
 import {getChanges} from './syncRequests';
 
@@ -56,6 +58,10 @@ export function downloadChanges(): AppThunk<Promise<void>> {
       // A profile that was saved during the request is newer than the page's.
       if (page.user && selectUser(getState()) === userBeforeRequest) {
         dispatch(userReceived(page.user));
+      }
+      if (page.isCursorReset) {
+        // The server was restored from a backup, which may lack any synced record.
+        await dispatch(requeueEntries(selectSyncedEntries(getState())));
       }
       await dispatch(commitPage(page));
       if (page.cursor !== cursor) {

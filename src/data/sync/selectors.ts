@@ -31,6 +31,7 @@ function listRefusals(kind: RefusedRecord['kind'], entries: RecordEntry[]) {
 }
 
 export const selectPendingEntries = createEntriesSelector('pending');
+export const selectSyncedEntries = createEntriesSelector('synced');
 export const selectRefusedEntries = createEntriesSelector('refused');
 
 /** Counts the matches and breaks that await upload, a guest's included. */

@@ -1,11 +1,10 @@
 import {selectIsOnline} from 'data/redux/device';
-import {commitEdit} from 'data/redux/record/thunks';
-import type {RecordEntry} from 'data/redux/record/types';
 import type {AppThunk, RootState} from 'data/redux/store';
 import {refreshTokenIfOld} from 'data/session/refreshToken';
 import {selectSessionStatus} from 'data/session/slice';
 import {backUpActiveMatch} from './backUpActiveMatch';
 import {downloadChanges} from './downloadChanges';
+import {requeueEntries} from './requeueEntries';
 import type {Attempt} from './RetryScheduler';
 import {selectRefusedEntries} from './selectors';
 import {syncEnded, syncFailed} from './slice';
@@ -46,20 +45,7 @@ export function syncNow(): AppThunk<Promise<void>> {
     syncScheduler.run(() => dispatch(attemptSync()));
 }
 
-function markPending<Content>(
-  entry: RecordEntry<Content>,
-): RecordEntry<Content> {
-  return {...entry, syncState: 'pending', refusal: undefined};
-}
-
 export function retryRefusedRecords(): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const {matches, breaks} = selectRefusedEntries(getState());
-    return dispatch(
-      commitEdit({
-        matches: matches.map(markPending),
-        breaks: breaks.map(markPending),
-      }),
-    );
-  };
+  return (dispatch, getState) =>
+    dispatch(requeueEntries(selectRefusedEntries(getState())));
 }

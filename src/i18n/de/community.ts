@@ -58,8 +58,7 @@ export const community: typeof english = {
     acceptOpen: 'Einladung annehmen',
     accepted: 'Das Spiel steht. Starte das Match über dein Postfach.',
     declineTitle: 'Einladung ablehnen?',
-    declineMessage:
-      '%{name} wird nicht benachrichtigt. Schreib am besten kurz, dass du nicht kannst.',
+    declineMessage: 'Wir geben %{name} Bescheid.',
     declined: 'Einladung abgelehnt.',
     startMatch: 'Starten',
     resumeMatch: 'Fortsetzen',
@@ -75,8 +74,7 @@ export const community: typeof english = {
     cancelGame: {
       action: 'Spiel absagen',
       title: 'Spiel absagen?',
-      message:
-        'Es fällt für euch beide aus. Gib deinem Gegner mit einer Nachricht Bescheid.',
+      message: 'Es fällt für euch beide aus. Wir geben deinem Gegner Bescheid.',
       done: 'Spiel abgesagt.',
     },
     statuses: {

@@ -10,6 +10,14 @@ export const notifications: typeof english = {
     title: 'Das Spiel steht',
     body: 'Deine Einladung wurde angenommen.',
   },
+  inviteDeclined: {
+    title: 'Einladung abgelehnt',
+    body: 'Aus deiner Einladung wird diesmal leider nichts.',
+  },
+  gameCancelled: {
+    title: 'Spiel abgesagt',
+    body: 'Dein Gegner hat euer Spiel abgesagt.',
+  },
   sharedResult: {
     title: 'Ergebnis bestätigen',
     body: 'Dein Gegner hat dir das Ergebnis eures Matches geschickt.',

@@ -53,7 +53,7 @@ export const community = {
     acceptOpen: 'Accept invite',
     accepted: 'Game on. You can start the match from your Inbox.',
     declineTitle: 'Decline this invitation?',
-    declineMessage: '%{name} gets no notification, so a short note helps.',
+    declineMessage: "We'll let %{name} know.",
     declined: 'Invitation declined.',
     startMatch: 'Start match',
     resumeMatch: 'Resume',
@@ -69,8 +69,7 @@ export const community = {
     cancelGame: {
       action: 'Cancel game',
       title: 'Cancel this game?',
-      message:
-        "It's called off for both of you. Send a note to let your opponent know.",
+      message: "It's called off for both of you. We'll let your opponent know.",
       done: 'Game cancelled.',
     },
     statuses: {

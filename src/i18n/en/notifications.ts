@@ -8,6 +8,14 @@ export const notifications = {
     title: 'Game on',
     body: 'Your invitation has been accepted.',
   },
+  inviteDeclined: {
+    title: 'Invitation declined',
+    body: "The player you invited can't make it.",
+  },
+  gameCancelled: {
+    title: 'Game cancelled',
+    body: 'Your opponent has called off your game.',
+  },
   sharedResult: {
     title: 'Result to confirm',
     body: 'Your opponent has sent you the result of your match.',

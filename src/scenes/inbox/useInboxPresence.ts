@@ -1,7 +1,11 @@
 import {useEffect} from 'react';
 import {useListInboxEventsQuery} from 'data/api';
-import {suppressNotification} from 'data/notifications/notifyOnce';
-import {inboxHidden, inboxShown} from 'data/notifications/visibleContent';
+import {notifyOnce, suppressNotification} from 'data/notifications/notifyOnce';
+import {
+  inboxHidden,
+  inboxShown,
+  isListedInInbox,
+} from 'data/notifications/visibleContent';
 import {useAppDispatch} from 'data/redux/hooks';
 import {useIsVisible} from 'navigation/useIsVisible';
 import {useServices} from 'services/context';
@@ -29,6 +33,12 @@ export function useInboxPresence(): void {
   }, [dispatch, isVisible, notifications]);
 
   useEffect(() => {
-    currentData?.events.forEach(event => dispatch(suppressNotification(event)));
+    currentData?.events.forEach(event =>
+      dispatch(
+        isListedInInbox(event)
+          ? suppressNotification(event)
+          : notifyOnce(event),
+      ),
+    );
   }, [currentData, dispatch]);
 }
