@@ -42,7 +42,7 @@ function createAlexAndJo() {
   return Promise.all([createMember(), createMember({displayName: 'Jo'})]);
 }
 
-test("check 12: with B's socket open, A's invite notifies B and Accept sets its status", async ({
+test("with B's socket open, A's invite notifies B and Accept sets its status", async ({
   page,
   openDevice,
 }) => {
@@ -66,7 +66,7 @@ test("check 12: with B's socket open, A's invite notifies B and Accept sets its 
   expect(await getInviteStatus(alex, jo)).toBe('accepted');
 });
 
-test("check 12: with B's socket closed, a push opens the thread and Accept sets the status", async ({
+test("with B's socket closed, a push opens the thread and Accept sets the status", async ({
   page,
 }) => {
   const [alex, jo] = await createAlexAndJo();

@@ -36,7 +36,7 @@ async function switchAccount(page: Page, account: Account) {
   await submitSignIn(page, account.email);
 }
 
-test('check 8: a match saved offline appears on a second device after reconnecting', async ({
+test('a match saved offline appears on a second device after reconnecting', async ({
   page,
   openDevice,
 }) => {

@@ -10,7 +10,7 @@ import {
   searchPostcode,
 } from './support/venues';
 
-test('check 9: with location denied, a postcode centers the map and lists venues', async ({
+test('with location denied, a postcode centers the map and lists venues', async ({
   page,
 }) => {
   await page.context().grantPermissions([]);
@@ -27,9 +27,7 @@ test('check 9: with location denied, a postcode centers the map and lists venues
   ).toContainText('14 tables');
 });
 
-test('check 10: the same name 50 m away gives a duplicate warning', async ({
-  page,
-}) => {
+test('the same name 50 m away gives a duplicate warning', async ({page}) => {
   const venue = await createVenue(await openVenuesTab(page));
   await page.getByTestId('add-venue').click();
   await page.getByTestId('venue-name').fill(venue.name);
@@ -43,7 +41,7 @@ test('check 10: the same name 50 m away gives a duplicate warning', async ({
   );
 });
 
-test('check 11: Played here confirms a venue once a day', async ({page}) => {
+test('Played here confirms a venue once a day', async ({page}) => {
   await openVenuePage(page, await createVenue(await openVenuesTab(page)));
 
   await page.getByTestId('played-here').click();

@@ -4,7 +4,7 @@ import {SMTPServer} from 'smtp-server';
 
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 
-export interface MailCatcher {
+interface MailCatcher {
   smtpServer: SMTPServer;
   router: Router;
 }

@@ -7,9 +7,7 @@ import {
   getServerEnvironment,
   type StackConfig,
 } from '../stack/config';
-
-/** The centre of the postcode district S1, around which most sample venues lie. */
-export const SHEFFIELD = {lat: 53.383, lng: -1.46};
+import {S1_CENTER} from '../testing/venueFixtures';
 
 export function importSampleVenues(config: StackConfig): void {
   execFileSync(
@@ -25,7 +23,7 @@ export async function getSampleVenue(
   name: string,
 ): Promise<Venue> {
   const {data} = await account.api.get<VenuePage>('/venues', {
-    params: {...SHEFFIELD, radius: 25, limit: 100},
+    params: {...S1_CENTER, radius: 25, limit: 100},
   });
   const venue = data.venues.find(candidate => candidate.name === name);
   if (!venue) {

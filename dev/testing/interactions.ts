@@ -16,3 +16,11 @@ export async function fillField(testId: string, text: string): Promise<void> {
   const field = await screen.findByTestId(testId);
   await act(async () => fireEvent.changeText(field, text));
 }
+
+/** Opens a DateField's picker, selects `date` and closes it. */
+export async function pickDate(testId: string, date: Date): Promise<void> {
+  await pressControls(testId);
+  const picker = await screen.findByTestId(`${testId}-picker`);
+  await act(async () => fireEvent(picker, 'change', date));
+  await pressControls(`${testId}-done`);
+}

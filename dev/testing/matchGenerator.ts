@@ -18,7 +18,7 @@ import {
   type Shot,
 } from 'domain/scoring';
 import {applyShot} from 'domain/scoring/applyShot';
-import {v5 as createUuidFromName} from 'uuid';
+import {v5 as deriveUuid} from 'uuid';
 import {buildActiveMatch} from './shotNotation';
 
 /** Returns a number in [0, 1). */
@@ -46,7 +46,7 @@ const FOLLOW_UPS: Shot[] = [
 export function createRandom(seed: number): Random {
   const modulus = 2 ** 31 - 1;
   // Hashing keeps the sequences of consecutive seeds uncorrelated.
-  const seedHash = createUuidFromName(`${seed}`, MATCH_ID_NAMESPACE);
+  const seedHash = deriveUuid(`${seed}`, MATCH_ID_NAMESPACE);
   let state = parseInt(seedHash.slice(0, 7), 16) + 1;
   return () => {
     state = (state * 48271) % modulus;
@@ -112,7 +112,7 @@ export function generateMatch(
   potRates: PerPlayer<number> = {owner: CLUB_POT_RATE, opponent: CLUB_POT_RATE},
 ): ActiveMatch {
   const random = createRandom(seed);
-  const id = createUuidFromName(`${seed}`, MATCH_ID_NAMESPACE);
+  const id = deriveUuid(`${seed}`, MATCH_ID_NAMESPACE);
   const match = buildActiveMatch('', {id, ...overrides});
 
   const frameShots: Shot[][] = [];

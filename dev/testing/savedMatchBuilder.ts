@@ -1,9 +1,10 @@
 import {createSavedMatch} from 'domain/record/savedMatch';
 import type {ActiveMatch, MatchStatus, SavedMatch} from 'domain/record/types';
+import {MAXIMUM} from './frameFixtures';
 import {buildActiveMatch} from './shotNotation';
 
 /** A visit of 155 by the owner: a free ball, a black, then a full clearance. */
-export const VISIT_OF_155 = `- F4 FB 7 ${'1 7 '.repeat(15)} 2 3 4 5 6 7`;
+export const VISIT_OF_155 = `- F4 FB 7 ${MAXIMUM}`;
 
 /** Saves the match that `buildActiveMatch` builds from `notation`. */
 export function buildSavedMatch(

@@ -3,6 +3,7 @@ import type {Venue} from 'data/api';
 import {applyOffset} from 'domain/geography/offset';
 import type {FakeApi} from '../fake-api';
 
+/** The center of the postcode district S1, in Sheffield. */
 export const S1_CENTER = {lat: 53.383, lng: -1.46};
 
 export function buildVenue(

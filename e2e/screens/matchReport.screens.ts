@@ -5,22 +5,12 @@ import {getSampleVenue} from '../../dev/sampleData/venues';
 import {generateMatch} from '../../dev/testing/matchGenerator';
 import {VISIT_OF_155} from '../../dev/testing/savedMatchBuilder';
 import {buildActiveMatch} from '../../dev/testing/shotNotation';
-import {
-  createAccount,
-  LONGEST_OPPONENT_NAME,
-  LONGEST_OWNER_NAME,
-  openSignedIn,
-} from '../support/accounts';
+import {createAccount, LONGEST_NAMES, openSignedIn} from '../support/accounts';
 import {expect} from '../support/fixtures';
 import {openRecord} from '../support/record';
 import {clickControls} from '../support/scoring';
 import {defineScreenState} from '../support/screenStates';
 import {buildCenturyMatch, generateSeason} from './recordSamples';
-
-const LONGEST_NAMES = {
-  ownerName: LONGEST_OWNER_NAME,
-  opponentName: LONGEST_OPPONENT_NAME,
-};
 
 /** Opens `match` as another phone's backup, which is faster than tapping its shots. */
 async function resumeMatch(page: Page, match: ActiveMatch) {

@@ -3,7 +3,7 @@ import {createSavedMatch} from 'domain/record/savedMatch';
 import type {SavedMatch} from 'domain/record/types';
 import {generateMatch} from '../../dev/testing/matchGenerator';
 import {buildSavedMatch} from '../../dev/testing/savedMatchBuilder';
-import {LONGEST_OPPONENT_NAME, LONGEST_OWNER_NAME} from '../support/accounts';
+import {LONGEST_NAMES, LONGEST_OPPONENT_NAME} from '../support/accounts';
 
 const OPPONENT_NAMES = ['Jo', 'Mika K', LONGEST_OPPONENT_NAME];
 
@@ -31,8 +31,7 @@ export function generateSeason(): SavedMatch[] {
 export function buildCenturyMatch(): SavedMatch {
   const clearance = `${'1 7 '.repeat(14)} 1 6 2 3 4 5 6 7`;
   return buildSavedMatch(`${clearance} | 1 7 1 7 1 6 - 1 5 WIN_B | 1 7`, {
-    ownerName: LONGEST_OWNER_NAME,
-    opponentName: LONGEST_OPPONENT_NAME,
+    ...LONGEST_NAMES,
     venueName: 'Northfield Working Men’s Institute and Snooker Hall',
     handicapPlayer: 'opponent',
     handicapPoints: 100,

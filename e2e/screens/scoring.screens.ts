@@ -4,15 +4,11 @@ import {
   BLUE_ON,
   LEVEL_AFTER_BLACK,
 } from '../../dev/testing/frameFixtures';
-import {LONGEST_OPPONENT_NAME, LONGEST_OWNER_NAME} from '../support/accounts';
+import {LONGEST_NAMES} from '../support/accounts';
 import {expect} from '../support/fixtures';
 import {clickControls, clickShots, startGuestMatch} from '../support/scoring';
 import {defineScreenState} from '../support/screenStates';
 
-const LONGEST_NAMES = {
-  ownerName: LONGEST_OWNER_NAME,
-  opponentName: LONGEST_OPPONENT_NAME,
-};
 const EVERY_COLOUR = '1 2 1 3 1 4 1 5 1 6 1 7';
 
 async function scoreWithLongestNames(page: Page, notation: string) {

@@ -12,6 +12,10 @@ import {expect} from './fixtures';
 /** Two names of the maximum length, 30 characters. */
 export const LONGEST_OWNER_NAME = 'Maximilian Wolfgang Oberhauser';
 export const LONGEST_OPPONENT_NAME = "Wilhelmina O'Callaghan-Günther";
+export const LONGEST_NAMES = {
+  ownerName: LONGEST_OWNER_NAME,
+  opponentName: LONGEST_OPPONENT_NAME,
+};
 
 export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;

@@ -1,4 +1,4 @@
-export interface BackoffLimits {
+interface BackoffLimits {
   firstDelayMs: number;
   maxDelayMs: number;
 }

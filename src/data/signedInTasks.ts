@@ -6,11 +6,11 @@ import {startOutbox} from './outbox/startOutbox';
 import {startRealtime} from './realtime/startRealtime';
 import type {AppStore} from './redux/store';
 import {watchState} from './redux/watchState';
-import {selectSessionStatus} from './session/slice';
+import {selectIsSignedIn, selectSessionStatus} from './session/slice';
 import {startSync} from './sync/startSync';
 
 /** Starts background work for a signed-in account, and returns its stop function. */
-export type SignedInTask = (store: AppStore, services: Services) => Unsubscribe;
+type SignedInTask = (store: AppStore, services: Services) => Unsubscribe;
 
 const SIGNED_IN_TASKS: SignedInTask[] = [
   startSync,
@@ -27,7 +27,7 @@ export function startSignedInTasks(
 ): Unsubscribe {
   const stopFunctions: Unsubscribe[] = [];
   const stopTasks = () => stopFunctions.splice(0).forEach(stop => stop());
-  if (selectSessionStatus(store.getState()) === 'signedIn') {
+  if (selectIsSignedIn(store.getState())) {
     stopFunctions.push(
       ...SIGNED_IN_TASKS.map(startTask => startTask(store, services)),
       watchState(store, selectSessionStatus, stopTasks),

@@ -1,6 +1,6 @@
 import {LANGUAGES, type Language} from './translator';
 
-export type LanguageSetting = Language | 'system';
+type LanguageSetting = Language | 'system';
 
 export const DEFAULT_LANGUAGE: Language = 'en';
 

@@ -1,16 +1,7 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PlayerReference, VenueReference} from 'data/api';
 import type {Coordinates, Country} from 'domain/geography/types';
-
-export interface VenueReference {
-  id: string;
-  name: string;
-}
-
-export interface PlayerReference {
-  id: string;
-  displayName: string;
-}
 
 export type HomeTabParamList = {
   Play: undefined;

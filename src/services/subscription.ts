@@ -1,7 +1,7 @@
 export type Listener<Value> = (value: Value) => void;
 export type Unsubscribe = () => void;
 
-export interface Emitter<Value> {
+interface Emitter<Value> {
   subscribe: (listener: Listener<Value>) => Unsubscribe;
   emit: (value: Value) => void;
   hasListeners: () => boolean;

@@ -47,8 +47,6 @@ export const colors = {
   skeleton: '#1E1F25',
 
   mapGround: '#15181C',
-  mapRoad: '#292D33',
-  mapWater: '#16324C',
   mapRadiusFill: 'rgba(201, 29, 36, 0.08)',
   mapRadiusLine: 'rgba(201, 29, 36, 0.5)',
   mapPosition: '#2FA8F0',
@@ -77,7 +75,7 @@ export const shadows = {
   floating: '0 8px 24px rgba(0, 0, 0, 0.7)',
 } as const;
 
-export interface BallPalette {
+interface BallPalette {
   highlight: string;
   base: string;
   shade: string;

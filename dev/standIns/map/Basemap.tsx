@@ -3,6 +3,8 @@ import {colors} from 'theme';
 import type {Point} from './camera';
 
 // Each path leaves the 520 × 400 tile where the adjacent tile's path enters.
+const ROAD_COLOR = '#292D33';
+const WATER_COLOR = '#16324C';
 const RIVER =
   'M-20 156 0 152C70 136 110 176 190 164S290 70 370 72 460 166 520 152L540 148';
 const MAIN_ROADS =
@@ -26,9 +28,9 @@ export function Basemap({offset}: {offset: Point}): ReactElement {
         patternUnits="userSpaceOnUse">
         <path d={PARKS} fill={colors.successTint} opacity={0.6} />
         <g fill="none" strokeLinejoin="round" strokeLinecap="round">
-          <path d={RIVER} stroke={colors.mapWater} strokeWidth={12} />
-          <path d={SIDE_ROADS} stroke={colors.mapRoad} strokeWidth={1.5} />
-          <path d={MAIN_ROADS} stroke={colors.mapRoad} strokeWidth={4} />
+          <path d={RIVER} stroke={WATER_COLOR} strokeWidth={12} />
+          <path d={SIDE_ROADS} stroke={ROAD_COLOR} strokeWidth={1.5} />
+          <path d={MAIN_ROADS} stroke={ROAD_COLOR} strokeWidth={4} />
         </g>
       </pattern>
       <rect width="100%" height="100%" fill={`url(#${patternId})`} />

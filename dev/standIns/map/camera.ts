@@ -1,4 +1,4 @@
-import {applyOffset, getOffset} from 'domain/geography/offset';
+import {applyOffset} from 'domain/geography/offset';
 import type {Coordinates} from 'domain/geography/types';
 
 const MAX_LATITUDE = 85;
@@ -18,7 +18,9 @@ export function projectPosition(
   {center, pixelsPerKm}: Camera,
   position: Coordinates,
 ): Point {
-  const {eastKm, northKm} = getOffset(center, position);
+  const unitCorner = applyOffset(center, {eastKm: 1, northKm: 1});
+  const eastKm = (position.lng - center.lng) / (unitCorner.lng - center.lng);
+  const northKm = (position.lat - center.lat) / (unitCorner.lat - center.lat);
   return {x: eastKm * pixelsPerKm, y: -northKm * pixelsPerKm};
 }
 

@@ -1,7 +1,7 @@
 import type {Socket, SocketHandlers, SocketService} from 'services/sockets';
 
 /** A test acts as the server through the `emit` methods. */
-export class FakeSocket implements Socket {
+class FakeSocket implements Socket {
   readonly sentMessages: unknown[] = [];
   isClosed = false;
 

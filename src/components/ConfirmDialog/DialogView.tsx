@@ -46,7 +46,7 @@ export function DialogView({
       onRequestClose={() => onAnswer(false)}>
       <ScrollView
         style={styles.backdrop}
-        contentContainerStyle={styles.centred}
+        contentContainerStyle={styles.centered}
         alwaysBounceVertical={false}>
         <Card testID="dialog" borderRadius={radii.lg} style={styles.dialog}>
           <Text role="heading" variant="headline" align="center">
@@ -76,7 +76,7 @@ export function DialogView({
 
 const styles = StyleSheet.create({
   backdrop: {backgroundColor: colors.backdrop},
-  centred: {
+  centered: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

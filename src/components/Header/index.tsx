@@ -37,7 +37,7 @@ export function Header({
           />
         )}
       </View>
-      <View style={styles.centre}>
+      <View style={styles.center}>
         {children ?? (
           <Text
             role="heading"
@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.header,
   },
   side: {flexDirection: 'row', minWidth: sizes.touchTarget},
-  centre: {flex: 1, justifyContent: 'center'},
+  center: {flex: 1, justifyContent: 'center'},
 });

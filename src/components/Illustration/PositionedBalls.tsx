@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Ball} from 'components/Ball';
 import type {BallValue} from 'domain/scoring/types';
 
-/** `x` and `y` locate the ball's centre in the parent. */
+/** `x` and `y` locate the ball's center in the parent. */
 export interface BallPosition {
   value: BallValue | 'cue';
   x: number;

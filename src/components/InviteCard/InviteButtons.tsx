@@ -39,7 +39,7 @@ export function InviteButtons({
         color="alert"
         label={t('community.invite.cancelInvite.action')}
         loading={actions.isCancelling}
-        onPress={actions.requestCancellation}
+        onPress={actions.confirmCancellation}
       />
     );
   }

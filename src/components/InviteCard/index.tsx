@@ -62,7 +62,7 @@ export function InviteCard({invite, context}: InviteCardProps): ReactElement {
       id: 'cancel-game',
       title: t('community.invite.cancelGame.action'),
       destructive: true,
-      onPress: actions.requestCancellation,
+      onPress: actions.confirmCancellation,
     });
   }
 

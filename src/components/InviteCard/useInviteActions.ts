@@ -24,7 +24,7 @@ export interface InviteActions {
   acceptInvite: () => Promise<boolean>;
   declineInvite: () => Promise<boolean>;
   /** Asks first. */
-  requestCancellation: () => Promise<void>;
+  confirmCancellation: () => Promise<void>;
   /** Returns to the match in progress, or opens New Match with the opponent and the venue. */
   openMatch: () => void;
 }
@@ -55,7 +55,7 @@ export function useInviteActions(invite: Invite): InviteActions {
     }
   }
 
-  async function requestCancellation(): Promise<void> {
+  async function confirmCancellation(): Promise<void> {
     const texts = status === 'accepted' ? 'cancelGame' : 'cancelInvite';
     const isConfirmed = await confirm({
       title: t(`community.invite.${texts}.title`),
@@ -82,7 +82,7 @@ export function useInviteActions(invite: Invite): InviteActions {
       showOutcome(accept({id}).unwrap(), t('community.invite.accepted')),
     declineInvite: () =>
       showOutcome(decline({id}).unwrap(), t('community.invite.declined')),
-    requestCancellation,
+    confirmCancellation,
     openMatch,
   };
 }

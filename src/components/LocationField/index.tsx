@@ -66,7 +66,7 @@ export function LocationField({
         autoCapitalize="characters"
         autoComplete="postal-code"
         autoCorrect={false}
-        returnKeyType="search"
+        enterKeyHint="search"
         value={draft ?? unknownPostcode ?? locationName}
         onChangeText={setDraft}
         onFocus={() => setDraft(text => text ?? unknownPostcode ?? '')}

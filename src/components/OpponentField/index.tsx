@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {TextField, type TextFieldProps} from 'components/TextField';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectSessionStatus} from 'data/session';
+import {selectIsSignedIn} from 'data/session';
 import {useTranslation} from 'i18n';
 import {ContactPicker} from './ContactPicker';
 
-export interface Opponent {
+interface Opponent {
   name: string;
   /** Null for a typed name. */
   userId: string | null;
@@ -29,7 +29,7 @@ export function OpponentField({
   ...fieldProps
 }: OpponentFieldProps): ReactElement {
   const {t} = useTranslation();
-  const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   return (
     <TextField
       value={name}

@@ -3,9 +3,9 @@ import {Icon} from 'components/Icon';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
 import {PlayedHereButton} from 'components/PlayedHereButton';
+import type {VenueReference} from 'data/api';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
-import type {VenueReference} from 'navigation/routes';
 
 /** Asks a signed-in user to confirm the venue of a match. */
 export function PlayedHereOffer({

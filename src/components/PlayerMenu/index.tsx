@@ -17,7 +17,7 @@ export function PlayerMenu({player}: {player: PlayerReference}): ReactElement {
   const [blockPlayer] = useBlockPlayerMutation();
   const name = player.displayName;
 
-  async function requestBlock(): Promise<void> {
+  async function confirmBlock(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('community.block.title', {name}),
       message: t('community.block.message'),
@@ -41,7 +41,7 @@ export function PlayerMenu({player}: {player: PlayerReference}): ReactElement {
     id: 'block',
     title: t('community.block.action'),
     destructive: true,
-    onPress: requestBlock,
+    onPress: confirmBlock,
   };
   return (
     <MenuButton testID="player-menu" actions={[reportAction, blockAction]} />

@@ -39,7 +39,7 @@ export function AnswerButtons({
     }
   }
 
-  async function requestDecline(): Promise<void> {
+  async function confirmDecline(): Promise<void> {
     const isConfirmed = await confirm({
       ...declineQuestion,
       confirmLabel: declineLabel,
@@ -58,7 +58,7 @@ export function AnswerButtons({
         label={declineLabel}
         loading={givenAnswer === 'decline'}
         disabled={givenAnswer !== null}
-        onPress={requestDecline}
+        onPress={confirmDecline}
         style={styles.fill}
       />
       <Button

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectSessionStatus} from 'data/session';
+import {selectIsGuest} from 'data/session';
 import {selectRecordSyncState} from 'data/sync';
 import {useTranslation} from 'i18n';
 
@@ -13,7 +13,7 @@ export function SyncStateIcon({
   recordId: string;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const isGuest = useAppSelector(selectSessionStatus) === 'guest';
+  const isGuest = useAppSelector(selectIsGuest);
   const syncState = useAppSelector(state =>
     selectRecordSyncState(state, recordId),
   );

@@ -7,7 +7,7 @@ function simulateDevice(platform: 'ios' | 'android', fontScale = 1): void {
   jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
 }
 
-test('iOS lowers a score to the centre of its line', () => {
+test('iOS lowers a score to the center of its line', () => {
   simulateDevice('ios');
   render(<Text variant="score">147</Text>);
   expect(screen.root).toHaveStyle({top: 9});

@@ -44,7 +44,7 @@ export function VenueDetailField<Values extends FieldValues, Output>({
       // Autofill would offer the user's own name, address and number.
       autoComplete="off"
       autoCorrect={false}
-      returnKeyType="done"
+      enterKeyHint="done"
       {...INPUT_PROPS[detail]}
     />
   );

@@ -4,11 +4,11 @@ import {Icon} from 'components/Icon';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
 import {SectionLabel} from 'components/SectionLabel';
+import type {VenueReference} from 'data/api';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectMatches} from 'data/redux/record';
 import {selectUser} from 'data/session';
 import {useTranslation} from 'i18n';
-import type {VenueReference} from 'navigation/routes';
 
 const MAX_RECENT_VENUES = 3;
 

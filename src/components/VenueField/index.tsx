@@ -5,9 +5,9 @@ import {EmptyState} from 'components/EmptyState';
 import {ListRow} from 'components/ListRow';
 import {SearchArea} from 'components/SearchArea';
 import {Sheet} from 'components/Sheet';
+import type {VenueReference} from 'data/api';
 import {useSession} from 'data/session';
 import {useTranslation} from 'i18n';
-import type {VenueReference} from 'navigation/routes';
 import {NearbyVenueList} from './NearbyVenueList';
 import {RecentVenueList} from './RecentVenueList';
 

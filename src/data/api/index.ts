@@ -1,2 +1,2 @@
-export {toApiError, type ApiError} from './apiError';
+export {toApiError} from './apiError';
 export * from './generated';

@@ -1,11 +1,11 @@
 import {useGetInboxQuery} from 'data/api';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectSessionStatus} from 'data/session';
+import {selectIsSignedIn} from 'data/session';
 import {selectPendingResults} from './sharedResults';
 
 /** Counts the unread messages and the unanswered invites and results. */
 export function useInboxCount(): number {
-  const isSignedIn = useAppSelector(selectSessionStatus) === 'signedIn';
+  const isSignedIn = useAppSelector(selectIsSignedIn);
   const resultCount = useAppSelector(
     state => selectPendingResults(state).length,
   );

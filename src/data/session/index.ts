@@ -1,9 +1,9 @@
-export {sessionExpired} from './actions';
 export {
+  selectIsGuest,
+  selectIsSignedIn,
   selectSessionStatus,
   selectToken,
   selectUser,
   selectUserId,
 } from './slice';
-export type {SessionStatus} from './types';
 export {useSession} from './useSession';

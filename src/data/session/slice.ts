@@ -45,6 +45,8 @@ const sessionSlice = createSlice({
       ),
   selectors: {
     selectSessionStatus: state => state.status,
+    selectIsSignedIn: state => state.status === 'signedIn',
+    selectIsGuest: state => state.status === 'guest',
     selectDeviceId: state => state.deviceId,
     selectUser: state => state.user,
     selectUserId: state => state.user?.id,
@@ -56,6 +58,8 @@ export const sessionReducer = sessionSlice.reducer;
 export const {userReceived} = sessionSlice.actions;
 export const {
   selectSessionStatus,
+  selectIsSignedIn,
+  selectIsGuest,
   selectDeviceId,
   selectUser,
   selectUserId,

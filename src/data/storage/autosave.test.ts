@@ -126,7 +126,7 @@ describe.each(['getMany', 'getAllKeys'] as const)(
     beforeEach(async () => {
       const services = device.copyServices();
       services.storage[method] = () =>
-        Promise.reject(new Error('I/O failure.'));
+        Promise.reject<never>(new Error('I/O failure.'));
       device = await TestDevice.launch(services);
     });
 

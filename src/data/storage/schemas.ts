@@ -1,19 +1,26 @@
 import type {ActiveMatch, Break, MatchSummary} from 'domain/record/types';
-import type {Shot} from 'domain/scoring/types';
+import {
+  BALLS,
+  COLOURS,
+  FOUL_VALUES,
+  PLAYERS,
+  REDS_START_VALUES,
+  type Shot,
+} from 'domain/scoring';
 import {z} from 'zod';
 
 // These schemas check shape only. Forms and the server check ranges.
 
-const playerSchema = z.enum(['owner', 'opponent']);
+const playerSchema = z.enum(PLAYERS);
 
 const tableFields = {
   redsLeft: z.number(),
-  lowestColour: z.literal([2, 3, 4, 5, 6, 7]).nullable(),
+  lowestColour: z.literal(COLOURS).nullable(),
 };
 
 const shotSchema = z.discriminatedUnion('kind', [
-  z.object({kind: z.literal('pot'), value: z.literal([1, 2, 3, 4, 5, 6, 7])}),
-  z.object({kind: z.literal('foul'), value: z.literal([4, 5, 6, 7])}),
+  z.object({kind: z.literal('pot'), value: z.literal(BALLS)}),
+  z.object({kind: z.literal('foul'), value: z.literal(FOUL_VALUES)}),
   z.object({
     kind: z.literal([
       'endTurn',
@@ -50,7 +57,7 @@ const matchFields = {
   venueId: z.string().nullable(),
   venueName: z.string().nullable(),
   bestOf: z.number(),
-  redsStart: z.literal([6, 10, 15]),
+  redsStart: z.literal(REDS_START_VALUES),
   firstBreaker: playerSchema,
   handicapPlayer: playerSchema.nullable(),
   handicapPoints: z.number(),

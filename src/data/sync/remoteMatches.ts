@@ -3,7 +3,7 @@ import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectMatches} from 'data/redux/record';
 import type {AppThunk} from 'data/redux/store';
-import {selectDeviceId, selectSessionStatus} from 'data/session/slice';
+import {selectDeviceId, selectIsSignedIn} from 'data/session/slice';
 import {activeMatchSchema} from 'data/storage/schemas';
 import type {ActiveMatch} from 'domain/record/types';
 import {useMemo} from 'react';
@@ -21,8 +21,7 @@ export function useRemoteMatches(): RemoteMatch[] {
   const ownDeviceId = useAppSelector(selectDeviceId);
   const savedMatches = useAppSelector(selectMatches);
   const canResume = useAppSelector(
-    state =>
-      selectSessionStatus(state) === 'signedIn' && !selectActiveMatch(state),
+    state => selectIsSignedIn(state) && !selectActiveMatch(state),
   );
   const {currentData} = useListActiveMatchesQuery(undefined, {
     skip: !canResume,

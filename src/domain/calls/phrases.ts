@@ -4,7 +4,7 @@ import {toCardinal as toEnglishWords} from 'n2words/en-GB';
 export type CallLanguage = 'en' | 'de';
 
 /** A referee's vocabulary. Numbers are words so that no voice reads "8." as an ordinal. */
-export interface Phrases {
+interface Phrases {
   formatNumber(value: number): string;
   foul: string;
   frame: string;

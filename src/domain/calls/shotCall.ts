@@ -9,7 +9,7 @@ import {
 } from 'domain/scoring';
 import {PHRASES, type CallLanguage} from './phrases';
 
-export interface CallOptions {
+interface CallOptions {
   names: PerPlayer<string>;
   language: CallLanguage;
 }

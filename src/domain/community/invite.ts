@@ -1,6 +1,7 @@
 import dayjs, {type Dayjs} from 'dayjs';
 import {createTextSchema, MAX_NOTE_LENGTH} from 'domain/text';
 import {z} from 'zod';
+import {venueReferenceSchema} from 'domain/venue/venueReference';
 
 export const MAX_DAYS_AHEAD = 364;
 const DIRECT_INVITE_HOURS = 3;
@@ -19,7 +20,7 @@ const inviteFieldsSchema = z.object({
   /** Only the hour and minute of `startTime` and `endTime` count. */
   startTime: z.date(),
   endTime: z.date(),
-  venue: z.object({id: z.string(), name: z.string()}).nullable(),
+  venue: venueReferenceSchema.nullable(),
   message: createTextSchema({maxLength: MAX_NOTE_LENGTH}),
 });
 

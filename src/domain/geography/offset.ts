@@ -4,7 +4,7 @@ import type {Coordinates} from './types';
 const KM_PER_DEGREE = convertToRadians(1) * EARTH_RADIUS_KM;
 
 /** A displacement on the plane that is tangent to the globe at an origin. */
-export interface Offset {
+interface Offset {
   eastKm: number;
   northKm: number;
 }
@@ -20,13 +20,5 @@ export function applyOffset(
   return {
     lat: origin.lat + northKm / KM_PER_DEGREE,
     lng: origin.lng + eastKm / getKmPerLongitudeDegree(origin),
-  };
-}
-
-/** The inverse of `applyOffset`. */
-export function getOffset(origin: Coordinates, target: Coordinates): Offset {
-  return {
-    eastKm: (target.lng - origin.lng) * getKmPerLongitudeDegree(origin),
-    northKm: (target.lat - origin.lat) * KM_PER_DEGREE,
   };
 }

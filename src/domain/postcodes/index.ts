@@ -1,3 +1,3 @@
 export {formatDistrict} from './formatDistrict';
 export {resolvePostcode} from './resolvePostcode';
-export type {District, PostcodeResolution} from './types';
+export type {District} from './types';

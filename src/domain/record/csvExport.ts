@@ -4,7 +4,7 @@ import {getMatchOutcome} from './outcomes';
 import type {PlayerRecord} from './statistics';
 import type {Break, FrameResult, MatchSummary} from './types';
 
-export interface CsvFile {
+interface CsvFile {
   name: string;
   content: string;
 }

@@ -1,3 +1,4 @@
+import {MAXIMUM} from '../../../dev/testing/frameFixtures';
 import {
   buildSavedMatch,
   VISIT_OF_155,
@@ -60,9 +61,7 @@ describe('the breaks of a saved match', () => {
   });
 
   it('holds a 147', () => {
-    expect(
-      listPoints(buildSavedMatch(`${'1 7 '.repeat(15)} 2 3 4 5 6 7`)),
-    ).toEqual([147]);
+    expect(listPoints(buildSavedMatch(MAXIMUM))).toEqual([147]);
   });
 
   it('excludes a visit above 147', () => {

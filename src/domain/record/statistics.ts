@@ -42,7 +42,7 @@ export interface MonthlyBest {
   points: number | null;
 }
 
-export interface MonthStatistics {
+interface MonthStatistics {
   won: number;
   lost: number;
   highestBreak: number | null;

@@ -21,7 +21,7 @@ export type CorrectionRefusal =
   | ({reason: 'illegalLaterShot'; player: Player} & IllegalShot)
   | {reason: 'frameUnfinished' | 'matchDecided'; laterFrameNumber: number};
 
-export type CorrectionResult =
+type CorrectionResult =
   | {frameShots: Shot[][]; refusal: null}
   | {frameShots: null; refusal: CorrectionRefusal};
 

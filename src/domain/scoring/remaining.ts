@@ -4,7 +4,7 @@ import {getOtherPlayer, getScoreGap, PLAYERS} from './players';
 import {getMinimumFoulPoints, isOnlyBlackLeft, sumColoursLeft} from './table';
 import type {Player} from './types';
 
-export interface SnookersNeeded {
+interface SnookersNeeded {
   player: Player;
   count: number;
 }

@@ -55,3 +55,9 @@ export function createNameSchema(limits: LengthLimits): z.ZodString {
 export function createTextSchema(limits: LengthLimits): z.ZodString {
   return createLengthSchema(cleanText, limits);
 }
+
+/** A name on the scoreboard. */
+export const playerNameSchema = createNameSchema({
+  minLength: 1,
+  maxLength: MAX_NAME_LENGTH,
+});

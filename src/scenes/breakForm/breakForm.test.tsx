@@ -1,10 +1,14 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import {deleteBreak, selectBreaks} from 'data/redux/record';
 import {doublePress} from '../../../dev/testing/doublePress';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../dev/testing/renderRecord';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  fillField,
+  pickDate,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
 
 async function openNewBreakForm() {
@@ -18,14 +22,8 @@ async function submitPoints(points: string) {
   await pressControls('save-break');
 }
 
-async function pickDate(date: Date) {
-  await pressControls('break-date');
-  fireEvent(await screen.findByTestId('break-date-picker'), 'change', date);
-  await pressControls('break-date-done');
-}
-
 describe('adding a break', () => {
-  it('refuses 150, then shows 72 as the highest break (acceptance check 7)', async () => {
+  it('refuses 150, then shows 72 as the highest break', async () => {
     await openNewBreakForm();
 
     await submitPoints('150');
@@ -63,7 +61,7 @@ describe('adding a break', () => {
   it("refuses tomorrow's date with the reason", async () => {
     await openNewBreakForm();
 
-    await pickDate(dayjs().add(1, 'day').toDate());
+    await pickDate('break-date', dayjs().add(1, 'day').toDate());
     await submitPoints('72');
 
     expect(
@@ -89,7 +87,7 @@ describe('adding a break', () => {
 
     await fillField('break-opponent', " O'Neil ");
     await fillField('break-note', 'Long red');
-    await pickDate(new Date(2025, 2, 14, 23, 30));
+    await pickDate('break-date', new Date(2025, 2, 14, 23, 30));
     await submitPoints('72');
 
     expect(selectBreaks(app.getState())).toMatchObject([

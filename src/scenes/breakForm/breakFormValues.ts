@@ -1,4 +1,7 @@
-import type {BreakFormInput, BreakFormValues} from 'domain/record/breakSchema';
+import type {
+  BreakFormInput,
+  BreakFormValues,
+} from 'domain/record/breakFormSchema';
 import {getToday} from 'domain/record/calendar';
 import type {Break} from 'domain/record/types';
 

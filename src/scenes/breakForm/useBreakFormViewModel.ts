@@ -7,11 +7,11 @@ import {useConfirm} from 'components/ConfirmDialog';
 import {deleteBreak, saveBreak} from 'data/redux/record';
 import {
   BREAK_ERROR_CODES,
-  breakSchema,
-  matchBreakSchema,
+  breakFormSchema,
+  matchBreakFormSchema,
   type BreakFormInput,
   type BreakFormValues,
-} from 'domain/record/breakSchema';
+} from 'domain/record/breakFormSchema';
 import type {Break} from 'domain/record/types';
 import {useTranslation} from 'i18n';
 import {useUnsavedChangesGuard} from 'navigation/useUnsavedChangesGuard';
@@ -40,7 +40,9 @@ export function useBreakFormViewModel(
   // One ID for the life of the form makes a repeated submit add nothing.
   const [breakId] = useState(() => savedBreak?.id ?? createUuid());
   const {control, handleSubmit, formState} = useForm({
-    resolver: zodResolver(savedBreak?.matchId ? matchBreakSchema : breakSchema),
+    resolver: zodResolver(
+      savedBreak?.matchId ? matchBreakFormSchema : breakFormSchema,
+    ),
     defaultValues: getDefaultValues(savedBreak),
   });
   const {errors, isDirty, isSubmitting} = formState;

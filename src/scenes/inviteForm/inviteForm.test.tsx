@@ -1,9 +1,13 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {User} from 'data/api';
 import dayjs from 'dayjs';
 import type {RootStackParamList} from 'navigation/routes';
 import {JO, RIVERSIDE} from '../../../dev/testing/communityFixtures';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  fillField,
+  pickDate,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 
 const CREATE_ROUTE = 'POST /invites';
@@ -19,17 +23,10 @@ async function renderForm(
   await app.navigate('InviteForm', params);
 }
 
-async function pickDate(testId: string, date: dayjs.Dayjs): Promise<void> {
-  await pressControls(testId);
-  const picker = await screen.findByTestId(`${testId}-picker`);
-  await act(async () => fireEvent(picker, 'change', date.toDate()));
-  await pressControls(`${testId}-done`);
-}
-
 test('a direct invite sends its recipient, start and message', async () => {
   await renderForm({recipient: JO});
-  await pickDate('invite-day', nextWeek);
-  await pickDate('invite-start', nextWeek.hour(14));
+  await pickDate('invite-day', nextWeek.toDate());
+  await pickDate('invite-start', nextWeek.hour(14).toDate());
   await fillField('invite-message', 'Rematch?');
 
   await pressControls('send-invite');
@@ -45,7 +42,7 @@ test('a direct invite sends its recipient, start and message', async () => {
 
 test('an open invite sends its venue and time window', async () => {
   await renderForm({venue: RIVERSIDE});
-  await pickDate('invite-day', nextWeek);
+  await pickDate('invite-day', nextWeek.toDate());
 
   await pressControls('send-invite');
 
@@ -59,11 +56,11 @@ test('an open invite sends its venue and time window', async () => {
 
 test('an earlier start corrects an end before the start', async () => {
   await renderForm({venue: RIVERSIDE});
-  await pickDate('invite-end', nextWeek.hour(18));
+  await pickDate('invite-end', nextWeek.hour(18).toDate());
   await pressControls('send-invite');
   await screen.findByText(END_ERROR);
 
-  await pickDate('invite-start', nextWeek.hour(15));
+  await pickDate('invite-start', nextWeek.hour(15).toDate());
 
   expect(screen.queryByText(END_ERROR)).toBeNull();
 });

@@ -141,7 +141,7 @@ describe('Match Summary', () => {
 });
 
 describe('saving a match', () => {
-  it('lists a notable 34 in Record, linked to the match (acceptance check 6)', async () => {
+  it('lists a notable 34 in Record, linked to the match', async () => {
     await renderScoreboard('1 7 1 7 1 7 1 4 1 4 -', {bestOf: 1});
     await pressControls('mark-notable');
     await pressShots('WIN_A');
@@ -259,7 +259,7 @@ describe('a match at a venue', () => {
   const api = setUpFakeApi();
 
   it('offers a signed-in player to confirm the venue', async () => {
-    const route = `POST /venues/${VENUE.venueId}/confirm`;
+    const route = `POST /venues/${VENUE.venueId}/confirm` as const;
     api.stubResponse(route, {});
     const app = await renderApp({
       services: createFakeServices(api.url),

@@ -1,27 +1,24 @@
 import type {Control} from 'react-hook-form';
 import {z} from 'zod';
 import type {NewMatch} from 'data/redux/activeMatch';
-import type {PerPlayer, Player} from 'domain/scoring/types';
-import {createNameSchema, MAX_NAME_LENGTH} from 'domain/text';
-
-export const REDS_OPTIONS = [6, 10, 15] as const;
-
-export const playerNameSchema = createNameSchema({
-  minLength: 1,
-  maxLength: MAX_NAME_LENGTH,
-});
+import {
+  PLAYERS,
+  REDS_START_VALUES,
+  type PerPlayer,
+  type Player,
+} from 'domain/scoring';
+import {playerNameSchema} from 'domain/text';
+import {venueReferenceSchema} from 'domain/venue/venueReference';
 
 export const matchFormSchema = z.object({
   ownerName: playerNameSchema,
   opponent: z.object({name: playerNameSchema, userId: z.string().nullable()}),
   bestOf: z.number(),
-  redsStart: z.literal(REDS_OPTIONS),
+  redsStart: z.literal(REDS_START_VALUES),
   firstBreaker: z.enum(['owner', 'opponent', 'toss']),
   voiceEnabled: z.boolean(),
-  venue: z.object({id: z.string(), name: z.string()}).nullable(),
-  handicap: z
-    .object({player: z.enum(['owner', 'opponent']), points: z.number()})
-    .nullable(),
+  venue: venueReferenceSchema.nullable(),
+  handicap: z.object({player: z.enum(PLAYERS), points: z.number()}).nullable(),
 });
 
 export type MatchFormValues = z.infer<typeof matchFormSchema>;

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {useRef} from 'react';
 import {useConfirm} from 'components/ConfirmDialog';
+import {useSingleFlight} from 'data/api/useSingleFlight';
 import {
   selectActiveMatch,
   startMatch,
@@ -32,7 +32,6 @@ export function useStartMatch(): MatchStarter {
   const store = useAppStore();
   const confirm = useConfirm();
   const ownerName = useOwnerName();
-  const isStarting = useRef(false);
 
   async function tryCloseMatch(match: ActiveMatch): Promise<boolean> {
     const title = t('play.replace.title');
@@ -63,24 +62,21 @@ export function useStartMatch(): MatchStarter {
     return isConfirmed;
   }
 
-  async function requestMatch(
-    newMatch: NewMatch,
-    onStarted: () => void,
-  ): Promise<void> {
-    // A second tap can arrive during the save, or the transition to the scoreboard.
-    if (isStarting.current || !navigation.isFocused()) {
-      return;
-    }
-    isStarting.current = true;
-    const currentMatch = selectActiveMatch(store.getState());
-    const canStart =
-      currentMatch === null || (await tryCloseMatch(currentMatch));
-    if (canStart) {
-      store.dispatch(startMatch(newMatch));
-      onStarted();
-    }
-    isStarting.current = false;
-  }
+  // A second tap can arrive during the save, or the transition to the scoreboard.
+  const requestMatch = useSingleFlight(
+    async (newMatch: NewMatch, onStarted: () => void) => {
+      if (!navigation.isFocused()) {
+        return;
+      }
+      const currentMatch = selectActiveMatch(store.getState());
+      const canStart =
+        currentMatch === null || (await tryCloseMatch(currentMatch));
+      if (canStart) {
+        store.dispatch(startMatch(newMatch));
+        onStarted();
+      }
+    },
+  );
 
   function startRematch(previous: MatchHeader): Promise<void> {
     const rematch: NewMatch = {

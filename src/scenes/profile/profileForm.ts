@@ -2,6 +2,7 @@ import {z} from 'zod';
 import type {ProfileInput, User} from 'data/api';
 import {COUNTRIES, type Country} from 'domain/geography/types';
 import {createNameSchema, MAX_NAME_LENGTH} from 'domain/text';
+import {venueReferenceSchema} from 'domain/venue/venueReference';
 
 export const SKILLS = ['beginner', 'club', 'advanced'] as const;
 
@@ -10,7 +11,7 @@ export const profileFormSchema = z.object({
   country: z.enum(COUNTRIES),
   skill: z.enum(SKILLS),
   openToPlay: z.boolean(),
-  homeVenue: z.object({id: z.string(), name: z.string()}).nullable(),
+  homeVenue: venueReferenceSchema.nullable(),
   // The server stores no postcode, so a stored area has no name.
   area: z
     .object({lat: z.number(), lng: z.number(), name: z.string().nullable()})

@@ -7,7 +7,7 @@ import {
   selectPlayerRecord,
   selectStatistics,
 } from 'data/redux/statistics';
-import {selectSessionStatus} from 'data/session';
+import {selectIsSignedIn} from 'data/session';
 import {selectSyncStatus, syncNow} from 'data/sync';
 import {
   isRecordEmpty,
@@ -70,7 +70,7 @@ export function useRecordViewModel(): RecordViewModel {
   const statistics = useAppSelector(state =>
     selectStatistics(state, redsFilter),
   );
-  const canRefresh = useAppSelector(selectSessionStatus) === 'signedIn';
+  const canRefresh = useAppSelector(selectIsSignedIn);
 
   return {
     isEmpty,

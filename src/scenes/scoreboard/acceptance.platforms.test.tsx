@@ -10,7 +10,7 @@ import {
 } from '../../../dev/testing/renderScoreboard';
 import {parseShots} from '../../../dev/testing/shotNotation';
 
-test('red then black shows a break of 8, calls it and leaves 139 (acceptance check 1)', async () => {
+test('red then black shows a break of 8, calls it and leaves 139', async () => {
   const {services} = await renderScoreboard();
 
   await pressShots('1 7');
@@ -19,7 +19,7 @@ test('red then black shows a break of 8, calls it and leaves 139 (acceptance che
   expect(services.speech.utterances).toEqual(['one', 'eight']);
 });
 
-test('End turn calls both scores and switches the turn (acceptance check 2)', async () => {
+test('End turn calls both scores and switches the turn', async () => {
   const {services} = await renderScoreboard('1 7');
 
   await pressControls('end-turn');
@@ -28,7 +28,7 @@ test('End turn calls both scores and switches the turn (acceptance check 2)', as
   expect(screen.getByTestId('panel-opponent')).toHaveTextContent(/At table/);
 });
 
-test('pink and black at 0–20 show 13 remaining in red (acceptance check 3)', async () => {
+test('pink and black at 0–20 show 13 remaining in red', async () => {
   await renderScoreboard('', {
     frameShots: [
       [
@@ -45,7 +45,7 @@ test('pink and black at 0–20 show 13 remaining in red (acceptance check 3)', a
   });
 });
 
-test('editing the table to 2 reds shows 43, in red at 48–0 (acceptance check 4)', async () => {
+test('editing the table to 2 reds shows 43, in red at 48–0', async () => {
   await renderScoreboard(`${'1 7 '.repeat(6)} -`, {redsStart: 10});
   expect(screen.getByTestId('points-remaining')).toHaveStyle({
     color: colors.text,
@@ -64,7 +64,7 @@ test('editing the table to 2 reds shows 43, in red at 48–0 (acceptance check 4
   });
 });
 
-test('Undo after a pot reverts the score, the break and the points remaining (acceptance check 5)', async () => {
+test('Undo after a pot reverts the score, the break and the points remaining', async () => {
   await renderScoreboard('1 7');
   await pressShots('1');
 

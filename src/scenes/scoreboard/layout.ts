@@ -30,7 +30,7 @@ const PAD_HEIGHT_SHARE = 0.44;
 const FULL_SCORE_PANEL = {width: 150, height: 186};
 const LANDSCAPE_PANEL_WIDTH_SHARE = 0.206;
 /** The width at which the header holds its buttons and the four follow-up chips. */
-const MIN_LANDSCAPE_CENTRE_WIDTH = 342;
+const MIN_LANDSCAPE_CENTER_WIDTH = 342;
 
 export interface ScoreboardLayout {
   variant: 'portrait' | 'compact' | 'landscape';
@@ -65,7 +65,7 @@ function arrangeLandscape(content: Size): Arrangement {
   const rowGap = DENSE_ROW_GAP;
   const panelWidth = Math.min(
     Math.round(content.width * LANDSCAPE_PANEL_WIDTH_SHARE),
-    (content.width - MIN_LANDSCAPE_CENTRE_WIDTH) / 2 - spacing.sm,
+    (content.width - MIN_LANDSCAPE_CENTER_WIDTH) / 2 - spacing.sm,
   );
   return {
     variant: 'landscape',

@@ -2,12 +2,11 @@ import type {ReactElement} from 'react';
 import {Controller} from 'react-hook-form';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
-import {ChipGroup} from 'components/ChipGroup';
+import {CountryField} from 'components/CountryField';
 import {Header} from 'components/Header';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {Screen} from 'components/Screen';
 import {VenueDetailField} from 'components/VenueDetailField';
-import {COUNTRIES} from 'domain/geography/types';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {DuplicateSheet} from './DuplicateSheet';
@@ -18,11 +17,6 @@ export function VenueFormScene(props: SceneProps<'VenueForm'>): ReactElement {
   const {t} = useTranslation();
   const viewModel = useVenueFormViewModel(props);
   const {control, isEditing, submitError} = viewModel;
-  const countryOptions = COUNTRIES.map(value => ({
-    value,
-    label: t(`common.countries.${value}`),
-    testID: `country-${value}`,
-  }));
 
   return (
     <Screen
@@ -69,10 +63,9 @@ export function VenueFormScene(props: SceneProps<'VenueForm'>): ReactElement {
         control={control}
         name="country"
         render={({field}) => (
-          <ChipGroup
+          <CountryField
             label={t('venues.form.country')}
-            layout="grid"
-            options={countryOptions}
+
             value={field.value}
             onChange={viewModel.selectCountry}
           />

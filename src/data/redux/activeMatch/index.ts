@@ -1,8 +1,3 @@
 export * from './selectors';
-export {
-  activeMatchReducer,
-  clearActiveMatch,
-  setActiveMatch,
-  type ActiveMatchState,
-} from './slice';
+export {activeMatchReducer, clearActiveMatch, setActiveMatch} from './slice';
 export * from './thunks';

@@ -38,7 +38,7 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
     opponent,
     isBeingPlayed,
     isCancelling,
-    requestCancellation,
+    confirmCancellation,
     openMatch,
   } = useInviteActions(invite);
   const {start, venue} = invite;
@@ -85,7 +85,7 @@ export function InviteRow({invite}: {invite: Invite}): ReactElement {
             color="textMuted"
             label={t('community.invite.cancelShort')}
             loading={isCancelling}
-            onPress={requestCancellation}
+            onPress={confirmCancellation}
           />
         )
       }

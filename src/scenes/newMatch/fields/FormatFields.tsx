@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {useController} from 'react-hook-form';
 import {ChipGroup} from 'components/ChipGroup';
-import {PLAYERS} from 'domain/scoring';
+import {PLAYERS, REDS_START_VALUES} from 'domain/scoring';
 import {useTranslation} from 'i18n';
-import {REDS_OPTIONS, type MatchFieldsProps} from '../matchForm';
+import type {MatchFieldsProps} from '../matchForm';
 import {BestOfField} from './BestOfField';
 
 export function FormatFields({
@@ -20,7 +20,7 @@ export function FormatFields({
       <BestOfField value={bestOf.value} onChange={bestOf.onChange} />
       <ChipGroup
         label={t('play.setup.reds')}
-        options={REDS_OPTIONS.map(count => ({
+        options={REDS_START_VALUES.map(count => ({
           value: count,
           label: String(count),
           testID: `reds-${count}`,

@@ -20,7 +20,7 @@ function getStanding(won: number, lost: number) {
   return won > lost ? 'leading' : 'trailing';
 }
 
-function describeHeadToHead(
+function formatHeadToHead(
   {lastMatch, outcomes: {won, lost}}: HeadToHead,
   t: Translate,
 ): string {
@@ -50,7 +50,7 @@ export const RecentOpponents = memo(() => {
             testID="recent-opponent"
             leading={<Avatar name={name} />}
             title={name}
-            subtitle={describeHeadToHead(headToHead, t)}
+            subtitle={formatHeadToHead(headToHead, t)}
             onPress={() => navigation.navigate('HeadToHead', {opponentKey})}
             action={
               <Button

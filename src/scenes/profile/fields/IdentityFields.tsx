@@ -3,9 +3,9 @@ import {useController, useWatch, type Control} from 'react-hook-form';
 import {Avatar} from 'components/Avatar';
 import {Card} from 'components/Card';
 import {ChipGroup} from 'components/ChipGroup';
+import {CountryField} from 'components/CountryField';
 import {OwnerNameField} from 'components/OwnerNameField';
 import {Text} from 'components/Text';
-import {COUNTRIES} from 'domain/geography/types';
 import {useTranslation} from 'i18n';
 import {SKILLS, type ProfileFormValues} from '../profileForm';
 import {styles} from '../styles';
@@ -37,14 +37,9 @@ export function IdentityFields({
         name="displayName"
         label={t('account.profile.displayName')}
       />
-      <ChipGroup
-        layout="grid"
+      <CountryField
         label={t('account.profile.country')}
-        options={COUNTRIES.map(value => ({
-          value,
-          label: t(`common.countries.${value}`),
-          testID: `country-${value}`,
-        }))}
+
         value={country.value}
         onChange={country.onChange}
       />

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import type {RedsStart} from 'domain/scoring';
+import {REDS_START_VALUES, type RedsStart} from 'domain/scoring';
 import {useTranslation} from 'i18n';
 import {colors, sizes} from 'theme';
 
-const OPTIONS = [null, 6, 10, 15] as const;
+const OPTIONS = [null, ...REDS_START_VALUES];
 
 interface RedsFilterProps {
   /** Null selects every number of reds. */

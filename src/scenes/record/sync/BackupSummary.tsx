@@ -5,7 +5,7 @@ import {Banner} from 'components/Banner';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectSessionStatus} from 'data/session';
+import {selectIsGuest} from 'data/session';
 import {selectPendingCount, selectRefusedRecords} from 'data/sync';
 import {useTranslation} from 'i18n';
 import {spacing} from 'theme';
@@ -14,7 +14,7 @@ import {spacing} from 'theme';
 export function BackupSummary(): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isGuest = useAppSelector(selectSessionStatus) === 'guest';
+  const isGuest = useAppSelector(selectIsGuest);
   const pendingCount = useAppSelector(selectPendingCount);
   const hasRefusals = useAppSelector(selectRefusedRecords).length > 0;
 

@@ -3,7 +3,7 @@ import {Banner} from 'components/Banner';
 import {OfflineBanner} from 'components/OfflineBanner';
 import {selectIsOnline} from 'data/redux/device';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {selectSessionStatus} from 'data/session';
+import {selectIsGuest} from 'data/session';
 import {selectPendingCount, selectSyncStatus, syncNow} from 'data/sync';
 import {useTranslation} from 'i18n';
 import {RefusalNotice} from './RefusalNotice';
@@ -13,7 +13,7 @@ function ConnectionNotice() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
-  const isGuest = useAppSelector(selectSessionStatus) === 'guest';
+  const isGuest = useAppSelector(selectIsGuest);
   const syncStatus = useAppSelector(selectSyncStatus);
   const pendingCount = useAppSelector(selectPendingCount);
 

@@ -7,7 +7,7 @@ import {TableArea} from '../controls/TableArea';
 import {EndTurnButton, UndoButton} from '../controls/TurnButtons';
 import {styles} from '../styles';
 import {BallOnStatus} from './BallOnStatus';
-import {BreakRow} from './BreakRow';
+import {CurrentBreakRow} from './CurrentBreakRow';
 import {FigureRow} from './FigureRow';
 import {PlayerPanel} from './PlayerPanel';
 import {ScoreboardHeader} from './ScoreboardHeader';
@@ -31,7 +31,9 @@ export function PortraitBoard({viewModel, layout}: BoardProps): ReactElement {
         ))}
       </View>
       <FigureRow viewModel={viewModel} layout={layout} />
-      {layout.variant === 'portrait' && <BreakRow viewModel={viewModel} />}
+      {layout.variant === 'portrait' && (
+        <CurrentBreakRow viewModel={viewModel} />
+      )}
       <View
         style={{
           gap,

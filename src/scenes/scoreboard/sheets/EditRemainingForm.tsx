@@ -57,7 +57,7 @@ export function EditRemainingForm({
           t('scoreboard.editRemaining.overrideError')
         }
         inputMode="numeric"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
       <Button

@@ -92,7 +92,7 @@ export function EnterBreakForm({
         hint={hint}
         error={errorCode && errorMessage}
         inputMode="numeric"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
       <Button

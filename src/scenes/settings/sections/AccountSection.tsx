@@ -11,8 +11,8 @@ import {OwnerNameField} from 'components/OwnerNameField';
 import {SheetRow} from 'components/SheetRow';
 import {Text} from 'components/Text';
 import {useSession} from 'data/session';
+import {playerNameSchema} from 'domain/text';
 import {useTranslation} from 'i18n';
-import {playerNameSchema} from 'scenes/newMatch/matchForm';
 import type {SettingsViewModel} from '../useSettingsViewModel';
 
 const guestFormSchema = z.object({name: playerNameSchema});

@@ -26,7 +26,7 @@ function FailureNotice({messageId, failure}: FailureNoticeProps) {
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
 
-  async function requestDeletion(): Promise<void> {
+  async function confirmDeletion(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('community.thread.deleteTitle'),
       message: t('community.thread.deleteMessage'),
@@ -60,7 +60,7 @@ function FailureNotice({messageId, failure}: FailureNoticeProps) {
           variant="text"
           size="small"
           label={t('common.delete')}
-          onPress={requestDeletion}
+          onPress={confirmDeletion}
         />
         <Button
           testID="retry-message"

@@ -1,12 +1,15 @@
 import dayjs from 'dayjs';
 import {
-  breakSchema,
-  matchBreakSchema,
+  breakFormSchema,
+  matchBreakFormSchema,
   type BreakFormInput,
-} from './breakSchema';
+} from './breakFormSchema';
 import {getToday} from './calendar';
 
-function parseBreak(overrides: Partial<BreakFormInput>, schema = breakSchema) {
+function parseBreak(
+  overrides: Partial<BreakFormInput>,
+  schema = breakFormSchema,
+) {
   return schema.safeParse({
     points: '34',
     date: '2025-03-14',
@@ -18,7 +21,7 @@ function parseBreak(overrides: Partial<BreakFormInput>, schema = breakSchema) {
   });
 }
 
-describe('breakSchema', () => {
+describe('breakFormSchema', () => {
   it.each([
     [' 72 ', 72],
     ['1', 1],
@@ -63,10 +66,10 @@ describe('breakSchema', () => {
   });
 });
 
-describe('matchBreakSchema', () => {
+describe('matchBreakFormSchema', () => {
   it('accepts a date that lies ahead in the current time zone', () => {
     const date = dayjs().add(1, 'day').format('YYYY-MM-DD');
 
-    expect(parseBreak({date}, matchBreakSchema).success).toBe(true);
+    expect(parseBreak({date}, matchBreakFormSchema).success).toBe(true);
   });
 });

@@ -19,7 +19,7 @@ import {FittedText} from './FittedText';
 const MAX_FULL_SIZE_NAME_LENGTH = 14;
 
 /** The break in progress with its balls, or the offer to mark the last break. */
-export function BreakRow({
+export function CurrentBreakRow({
   viewModel: {frame, latestBreak, breakBallCounts},
 }: ViewModelProps): ReactElement {
   const {t} = useTranslation();

@@ -6,9 +6,10 @@ import {
   MAX_NAME_LENGTH,
   MAX_NOTE_LENGTH,
 } from 'domain/text';
+import {venueReferenceSchema} from 'domain/venue/venueReference';
 import {getToday} from './calendar';
 
-/** The issue messages of `breakSchema`, which Break Form translates. */
+/** The issue messages of `breakFormSchema`, which Break Form translates. */
 export const BREAK_ERROR_CODES = [
   'required',
   'notInteger',
@@ -25,17 +26,19 @@ const pointsSchema = z
   .transform(Number)
   .refine(points => points >= 1 && points <= MAXIMUM_BREAK, 'outOfRange');
 
-export const breakSchema = z.object({
+export const breakFormSchema = z.object({
   points: pointsSchema,
   date: z.iso.date().refine(date => date <= getToday(), 'futureDate'),
-  venue: z.object({id: z.string(), name: z.string()}).nullable(),
+  venue: venueReferenceSchema.nullable(),
   opponentName: createNameSchema({maxLength: MAX_NAME_LENGTH}),
   note: createTextSchema({maxLength: MAX_NOTE_LENGTH}),
   notable: z.boolean(),
 });
 
 /** A match fixes its break's date, which may lie ahead after travelling west. */
-export const matchBreakSchema = breakSchema.extend({date: z.iso.date()});
+export const matchBreakFormSchema = breakFormSchema.extend({
+  date: z.iso.date(),
+});
 
-export type BreakFormInput = z.input<typeof breakSchema>;
-export type BreakFormValues = z.output<typeof breakSchema>;
+export type BreakFormInput = z.input<typeof breakFormSchema>;
+export type BreakFormValues = z.output<typeof breakFormSchema>;
