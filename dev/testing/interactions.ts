@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 /** Presses each control in turn, once it is on the screen. */
 export async function pressControls(...testIds: string[]): Promise<void> {
@@ -23,4 +23,17 @@ export async function pickDate(testId: string, date: Date): Promise<void> {
   const picker = await screen.findByTestId(`${testId}-picker`);
   await act(async () => fireEvent(picker, 'change', date));
   await pressControls(`${testId}-done`);
+}
+
+/** Presses a control twice before React can render in between. */
+export async function doublePress(testId: string): Promise<void> {
+  const control = await screen.findByTestId(testId);
+  await act(async () => {
+    fireEvent.press(control);
+    fireEvent.press(control);
+  });
+}
+
+export function waitUntilAbsent(testId: string): Promise<void> {
+  return waitFor(() => expect(screen.queryAllByTestId(testId).length).toBe(0));
 }

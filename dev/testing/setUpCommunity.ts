@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import type {User} from 'data/api';
 import type {FakeApi, ReceivedRequest, Route} from '../fake-api';
 import {ALEX, serveCommunity} from './communityFixtures';
@@ -33,8 +33,4 @@ export function setUpCommunity(): CommunityFixture {
       return api.listRequests(route)[0];
     },
   };
-}
-
-export function waitUntilAbsent(testId: string): Promise<void> {
-  return waitFor(() => expect(screen.queryAllByTestId(testId).length).toBe(0));
 }

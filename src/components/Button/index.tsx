@@ -7,8 +7,7 @@ import {Touchable, type TouchableProps} from 'components/Touchable';
 import {colors, radii, type ColorName, type TextVariant} from 'theme';
 import {styles} from './styles';
 
-export type ButtonVariant =
-  'primary' | 'accent' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'accent' | 'secondary' | 'danger' | 'text';
 type ButtonSize = 'large' | 'regular' | 'medium' | 'small';
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {

@@ -1,7 +1,7 @@
 import type {InboxEvent} from 'data/api';
 import {z} from 'zod';
 
-export type ServerMessage = {type: 'ready'} | InboxEvent;
+type ServerMessage = {type: 'ready'} | InboxEvent;
 
 const serverMessageSchema = z.discriminatedUnion('type', [
   z.object({type: z.literal('ready')}),

@@ -1,7 +1,7 @@
 import {selectIsOnline} from 'data/redux/device';
-import type {AppThunk, RootState} from 'data/redux/store';
+import type {AppThunk} from 'data/redux/store';
 import {refreshTokenIfOld} from 'data/session/refreshToken';
-import {selectSessionStatus} from 'data/session/slice';
+import {selectIsSignedIn} from 'data/session/slice';
 import {backUpActiveMatch} from './backUpActiveMatch';
 import {downloadChanges} from './downloadChanges';
 import {requeueEntries} from './requeueEntries';
@@ -11,13 +11,9 @@ import {syncEnded, syncFailed} from './slice';
 import {uploadSettings} from './syncSettings';
 import {uploadRecord} from './uploadRecord';
 
-function isSignedIn(state: RootState): boolean {
-  return selectSessionStatus(state) === 'signedIn';
-}
-
 function attemptSync(): AppThunk<ReturnType<Attempt>> {
   return async (dispatch, getState) => {
-    if (!isSignedIn(getState())) {
+    if (!selectIsSignedIn(getState())) {
       return 'done';
     }
     try {
@@ -29,7 +25,7 @@ function attemptSync(): AppThunk<ReturnType<Attempt>> {
       await dispatch(backUpActiveMatch());
     } catch {
       // Offline or after a 401, reconnecting or signing in starts the next attempt.
-      if (selectIsOnline(getState()) && isSignedIn(getState())) {
+      if (selectIsOnline(getState()) && selectIsSignedIn(getState())) {
         dispatch(syncFailed());
         return 'retry';
       }

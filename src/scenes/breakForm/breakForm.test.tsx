@@ -1,10 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import dayjs from 'dayjs';
 import {deleteBreak, selectBreaks} from 'data/redux/record';
-import {doublePress} from '../../../dev/testing/doublePress';
 import {buildBreak} from '../../../dev/testing/recordBuilders';
 import {renderRecord} from '../../../dev/testing/renderRecord';
 import {
+  doublePress,
   fillField,
   pickDate,
   pressControls,

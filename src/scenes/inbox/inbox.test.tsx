@@ -16,13 +16,13 @@ import {
   RIVERSIDE,
   serveInbox,
 } from '../../../dev/testing/communityFixtures';
-import {pressControls} from '../../../dev/testing/interactions';
+import {
+  pressControls,
+  waitUntilAbsent,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildSavedMatch} from '../../../dev/testing/savedMatchBuilder';
-import {
-  setUpCommunity,
-  waitUntilAbsent,
-} from '../../../dev/testing/setUpCommunity';
+import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 import {TestDevice} from '../../../dev/testing/TestDevice';
 
 const {api, renderSignedIn} = setUpCommunity();

@@ -3,10 +3,9 @@ import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
 import {retryStorageWrites} from 'data/redux/device';
 import {selectBreaks, selectMatches} from 'data/redux/record';
 import type {ActiveMatch} from 'domain/record/types';
-import {doublePress} from '../../../dev/testing/doublePress';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
 import {renderApp} from '../../../dev/testing/renderApp';
-import {pressControls} from '../../../dev/testing/interactions';
+import {doublePress, pressControls} from '../../../dev/testing/interactions';
 import {
   pressShots,
   readScores,

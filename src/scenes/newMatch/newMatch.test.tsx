@@ -3,8 +3,11 @@ import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
 import {selectMatches} from 'data/redux/record';
 import {updateSettings} from 'data/redux/settings';
 import type {RootStackParamList} from 'navigation/routes';
-import {doublePress} from '../../../dev/testing/doublePress';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {buildActiveMatch} from '../../../dev/testing/shotNotation';
 

@@ -1,7 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {JO} from '../../../dev/testing/communityFixtures';
-import {doublePress} from '../../../dev/testing/doublePress';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 
 const BLOCK_ROUTE = `PUT /blocks/${JO.id}` as const;

@@ -2,9 +2,8 @@ import {screen} from '@testing-library/react-native';
 import fc from 'fast-check';
 import {selectActiveMatch, setActiveMatch} from 'data/redux/activeMatch';
 import {isShotLegal, replayMatch} from 'domain/scoring';
-import {doublePress} from '../../../dev/testing/doublePress';
 import {BLUE_ON, LEVEL_AFTER_BLACK} from '../../../dev/testing/frameFixtures';
-import {pressControls} from '../../../dev/testing/interactions';
+import {doublePress, pressControls} from '../../../dev/testing/interactions';
 import {
   pressShots,
   readFigures,

@@ -1,7 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {doublePress} from '../../../dev/testing/doublePress';
 import {BLACK_ON, YELLOW_ON} from '../../../dev/testing/frameFixtures';
-import {pressControls} from '../../../dev/testing/interactions';
+import {doublePress, pressControls} from '../../../dev/testing/interactions';
 import {
   pressShots,
   readFigures,

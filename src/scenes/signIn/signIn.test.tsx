@@ -1,7 +1,10 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import {doublePress} from '../../../dev/testing/doublePress';
 import {createFakeServices} from '../../../dev/testing/fakeServices';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {renderApp} from '../../../dev/testing/renderApp';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 

@@ -7,12 +7,13 @@ import {
   JO,
   storeMessage,
 } from '../../../dev/testing/communityFixtures';
-import {doublePress} from '../../../dev/testing/doublePress';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
 import {
-  setUpCommunity,
+  doublePress,
+  fillField,
+  pressControls,
   waitUntilAbsent,
-} from '../../../dev/testing/setUpCommunity';
+} from '../../../dev/testing/interactions';
+import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 
 const SEND_ROUTE = 'POST /messages';
 const THREAD_ROUTE = `GET /threads/${JO.id}` as const;

@@ -65,7 +65,6 @@ export function VenueFormScene(props: SceneProps<'VenueForm'>): ReactElement {
         render={({field}) => (
           <CountryField
             label={t('venues.form.country')}
-
             value={field.value}
             onChange={viewModel.selectCountry}
           />

@@ -1,7 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {User} from 'data/api';
-import {doublePress} from '../../../dev/testing/doublePress';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+} from '../../../dev/testing/interactions';
 import {renderVenues, searchPostcode} from '../../../dev/testing/renderVenues';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 import {

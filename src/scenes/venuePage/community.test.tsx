@@ -5,11 +5,11 @@ import {
   JO,
   RIVERSIDE,
 } from '../../../dev/testing/communityFixtures';
-import {pressControls} from '../../../dev/testing/interactions';
 import {
-  setUpCommunity,
+  pressControls,
   waitUntilAbsent,
-} from '../../../dev/testing/setUpCommunity';
+} from '../../../dev/testing/interactions';
+import {setUpCommunity} from '../../../dev/testing/setUpCommunity';
 import {buildVenue, serveVenue} from '../../../dev/testing/venueFixtures';
 
 const INVITES_ROUTE = `GET /venues/${RIVERSIDE.id}/invites` as const;

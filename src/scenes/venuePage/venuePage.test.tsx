@@ -1,9 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import type {Venue} from 'data/api';
-import {doublePress} from '../../../dev/testing/doublePress';
-import {fillField, pressControls} from '../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+  waitUntilAbsent,
+} from '../../../dev/testing/interactions';
 import {renderVenues} from '../../../dev/testing/renderVenues';
-import {waitUntilAbsent} from '../../../dev/testing/setUpCommunity';
 import {setUpFakeApi} from '../../../dev/testing/setUpFakeApi';
 import {
   buildVenue,

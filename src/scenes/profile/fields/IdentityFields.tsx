@@ -39,7 +39,6 @@ export function IdentityFields({
       />
       <CountryField
         label={t('account.profile.country')}
-
         value={country.value}
         onChange={country.onChange}
       />

@@ -1,8 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {selectActiveMatch} from 'data/redux/activeMatch';
-import {doublePress} from '../../../../dev/testing/doublePress';
 import {BLUE_ON, YELLOW_ON} from '../../../../dev/testing/frameFixtures';
-import {fillField, pressControls} from '../../../../dev/testing/interactions';
+import {
+  doublePress,
+  fillField,
+  pressControls,
+} from '../../../../dev/testing/interactions';
 import {
   readFigures,
   readScores,
