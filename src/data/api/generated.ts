@@ -837,6 +837,8 @@ export type Changes = {
   user?: User;
   cursor: string;
   hasMore: boolean;
+  /** True if the request's cursor was ahead of the server, as after a database restore. This page then starts at the first change, and the client uploads its records again. */
+  isCursorReset?: boolean;
 };
 export type ActiveMatch = MatchBase & {
   id: string;
@@ -985,7 +987,9 @@ export type InboxEvent = {
     | 'message'
     | 'invite'
     | 'inviteAccepted'
-    | 'inviteClosed'
+    | 'inviteDeclined'
+    | 'inviteWithdrawn'
+    | 'gameCancelled'
     | 'sharedResult'
     | 'threadRead';
   id: string;

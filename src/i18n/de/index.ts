@@ -2,6 +2,7 @@ import {account} from './account';
 import {common} from './common';
 import {community} from './community';
 import {errors} from './errors';
+import {notifications} from './notifications';
 import {play} from './play';
 import {record} from './record';
 import {scoreboard} from './scoreboard';
@@ -12,6 +13,7 @@ export const de = {
   common,
   community,
   errors,
+  notifications,
   play,
   record,
   scoreboard,
