@@ -53,12 +53,11 @@ func NewService(db *gorm.DB, clk clock.Clock) *Service {
 func (s *Service) Search(
 	ctx context.Context, viewerID uuid.UUID, circle geo.Circle, request pagination.Request,
 ) (pagination.Page[Summary], error) {
-	// Each side of a UNION can use its own index, which an OR across the join cannot.
-	query := s.selectVisible(ctx, viewerID).Where("users.id <> ?", viewerID).Where(`users.id IN (
-		SELECT users.id FROM users WHERE users.open_to_play AND ?
-		UNION
-		SELECT users.id FROM users JOIN venues ON venues.id = users.home_venue_id WHERE users.open_to_play AND ?)`,
-		areaColumns.Within(circle), venue.PositionColumns.Within(circle))
+	// With the venue IDs as an array, PostgreSQL combines the area and home venue
+	// indexes. With IN and a subquery, it scans every user.
+	query := s.selectVisible(ctx, viewerID).Where("users.open_to_play AND users.id <> ?", viewerID).
+		Where("(? OR users.home_venue_id = ANY (ARRAY(SELECT id FROM venues WHERE ?)))",
+			areaColumns.Within(circle), venue.PositionColumns.Within(circle))
 	return findSummaries(query, request)
 }
 
