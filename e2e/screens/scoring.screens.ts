@@ -76,13 +76,13 @@ defineInBothOrientations('scoreboard-edit-remaining', async page => {
   await expect(page.getByTestId('edit-remaining-sheet')).toBeVisible();
 });
 
-defineScreenState('scoreboard-enter-break-refused', async page => {
+defineInBothOrientations('scoreboard-enter-break-refused', async page => {
   await scoreWithLongestNames(page, '');
   await enterBreak(page, 60, 6);
   await expect(page.getByRole('alert')).toBeVisible();
 });
 
-defineScreenState('scoreboard-end-frame', async page => {
+defineInBothOrientations('scoreboard-end-frame', async page => {
   await scoreWithLongestNames(page, '1 7');
   await chooseFromMenu(page, 'end-frame');
   await expect(page.getByTestId('end-frame-sheet')).toBeVisible();

@@ -72,7 +72,7 @@ defineScreenState('venue-page-empty', async page => {
 defineScreenState('venue-page-error', async page => {
   await page.route(/\/venues\/[\w-]{36}\//, failRequest);
   await openVenuePage(page, await createVenue(await openVenuesTab(page)));
-  await expectVisible(page, 'retry-banner');
+  await expectVisible(page, 'retry-card');
 });
 
 defineScreenState('venue-page-loading', async page => {

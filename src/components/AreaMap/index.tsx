@@ -1,4 +1,10 @@
-import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -11,15 +17,25 @@ import {colors, radii, spacing} from 'theme';
 
 interface AreaMapProps extends Omit<MapViewProps, 'label' | 'onUnavailable'> {
   height: number;
+  onAvailabilityChange?: (isAvailable: boolean) => void;
   /** Controls that are drawn over the map. */
   children?: ReactNode;
 }
 
-function MapOrNotice({height, children, ...mapProps}: AreaMapProps) {
+function MapOrNotice({
+  height,
+  onAvailabilityChange,
+  children,
+  ...mapProps
+}: AreaMapProps) {
   const {t} = useTranslation();
   const {MapView} = useServices().components;
   const [isAvailable, setIsAvailable] = useState(true);
   const handleUnavailable = useCallback(() => setIsAvailable(false), []);
+
+  useEffect(() => {
+    onAvailabilityChange?.(isAvailable);
+  }, [isAvailable, onAvailabilityChange]);
 
   if (!isAvailable) {
     return (

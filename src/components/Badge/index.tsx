@@ -17,12 +17,15 @@ interface BadgeProps extends ViewProps {
   label: string | number;
   tone?: keyof typeof TONES;
   icon?: IconName;
+  /** Defaults to true for the accent tone only. */
+  uppercase?: boolean;
 }
 
 export function Badge({
   label,
   tone = 'accent',
   icon,
+  uppercase = tone === 'accent',
   style,
   ...props
 }: BadgeProps): ReactElement {
@@ -36,7 +39,7 @@ export function Badge({
         variant="tag"
         color={text}
         numberOfLines={1}
-        style={tone === 'accent' && styles.uppercase}>
+        style={uppercase && styles.uppercase}>
         {label}
       </Text>
     </View>

@@ -14,6 +14,8 @@ const MAX_INLINE_COLOUR_COUNT = 5;
 
 interface BreakCardProps {
   label: string;
+  /** The opponent and frame of a break from a match. */
+  origin?: string;
   value: Break;
   onPress?: () => void;
   /** Identifies the element that holds only the points. */
@@ -23,6 +25,7 @@ interface BreakCardProps {
 /** Presents one break with its date, venue and balls. */
 export function BreakCard({
   label,
+  origin,
   value,
   onPress,
   testID,
@@ -45,6 +48,7 @@ export function BreakCard({
           <Text variant="label" color="textSecondary">
             {label}
           </Text>
+          {origin ? <Text variant="captionStrong">{origin}</Text> : null}
           <Text variant="caption" numberOfLines={3}>
             {joinDetails([formatDate(value.date, language), value.venueName])}
           </Text>

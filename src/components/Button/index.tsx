@@ -4,7 +4,13 @@ import {GradientFill} from 'components/GradientFill';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable, type TouchableProps} from 'components/Touchable';
-import {colors, radii, type ColorName, type TextVariant} from 'theme';
+import {
+  colors,
+  MAX_FONT_SCALE,
+  radii,
+  type ColorName,
+  type TextVariant,
+} from 'theme';
 import {styles} from './styles';
 
 type ButtonVariant = 'primary' | 'accent' | 'secondary' | 'danger' | 'text';
@@ -32,7 +38,9 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
   size?: ButtonSize;
   icon?: IconName;
   color?: ColorName;
+  /** With 1, the default of the large size, the label shrinks to fit. */
   numberOfLines?: number;
+  maxFontSizeMultiplier?: number;
   /** Shows a spinner and ignores presses. */
   loading?: boolean;
 }
@@ -43,7 +51,8 @@ export function Button({
   size = variant === 'primary' ? 'large' : 'regular',
   icon,
   color = LABEL_COLORS[variant],
-  numberOfLines = 2,
+  numberOfLines = size === 'large' ? 1 : 2,
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
   loading = false,
   disabled,
   style,
@@ -69,6 +78,8 @@ export function Button({
         color={color}
         align="center"
         numberOfLines={numberOfLines}
+        adjustsFontSizeToFit={numberOfLines === 1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.label}>
         {label}
       </Text>

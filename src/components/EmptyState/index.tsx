@@ -47,11 +47,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
   },
   texts: {gap: spacing.sm, maxWidth: 310, marginTop: spacing.sm},
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignSelf: 'stretch',
-    justifyContent: 'center',
-    gap: spacing.sm,
-  },
+  actions: {minWidth: 200, maxWidth: '100%'},
 });

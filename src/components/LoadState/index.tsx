@@ -6,7 +6,7 @@ import {SkeletonList} from 'components/Skeleton';
 import type {LoadStatus} from 'data/api/useLoadStatus';
 import {useTranslation} from 'i18n';
 
-interface LoadStateProps {
+export interface LoadStateProps {
   status: LoadStatus;
   onRetry: () => void;
 }
@@ -44,7 +44,7 @@ export function ScreenFallback({
   }
   return (
     <ErrorState
-      title={status === 'offline' ? t('common.offline.title') : undefined}
+      title={status === 'offline' ? t('common.offline.heading') : undefined}
       onRetry={onRetry}
     />
   );

@@ -50,17 +50,15 @@ export function MatchResultCard({
   const names = getPlayerNames(match);
   const {icon, headlineKey, winner} = RESULTS[getMatchOutcome(match)];
   const durationMs = dayjs(match.endedAt).diff(match.startedAt);
-  const venueAndDuration = joinDetails([
-    match.venueName,
-    durationMs <= MAX_SHOWN_DURATION_MS && formatDuration(durationMs, language),
-  ]);
+  const duration =
+    durationMs <= MAX_SHOWN_DURATION_MS && formatDuration(durationMs, language);
   const details = showSetup
     ? [
-        formatDateTime(match.endedAt),
-        venueAndDuration,
+        joinDetails([formatDateTime(match.endedAt), duration]),
+        match.venueName ?? '',
         formatMatchSetup(match, t),
       ]
-    : [venueAndDuration];
+    : [joinDetails([match.venueName, duration])];
 
   return (
     <ResultCard

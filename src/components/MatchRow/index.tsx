@@ -41,18 +41,28 @@ function OutcomeTile({outcome}: {outcome: MatchOutcome}) {
   );
 }
 
+interface MatchRowProps {
+  match: MatchSummary;
+  /** Makes the date the title, for a list with one opponent. */
+  hideOpponent?: boolean;
+}
+
 /** A saved match's result, which opens Match Detail. */
-export function MatchRow({match}: {match: MatchSummary}): ReactElement {
+export function MatchRow({
+  match,
+  hideOpponent = false,
+}: MatchRowProps): ReactElement {
   const {t, language} = useTranslation();
   const navigation = useNavigation();
   const outcome = getMatchOutcome(match);
+  const day = formatRelativeDay(match.endedAt, language);
   return (
     <ListRow
       testID="match-row"
       leading={<OutcomeTile outcome={outcome} />}
-      title={match.opponentName}
+      title={hideOpponent ? day : match.opponentName}
       subtitle={joinDetails([
-        formatRelativeDay(match.endedAt, language),
+        hideOpponent ? t('common.bestOf', {count: match.bestOf}) : day,
         outcome === 'unfinished' && t('record.outcomes.unfinished'),
         match.highestBreakOwner > 0 &&
           t('record.match.highBreak', {points: match.highestBreakOwner}),

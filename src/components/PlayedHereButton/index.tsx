@@ -40,6 +40,7 @@ export function PlayedHereButton({
     <Button
       testID="played-here"
       label={t('venues.page.playedHere')}
+      numberOfLines={1}
       loading={isLoading}
       onPress={sendConfirmation}
       {...props}

@@ -25,6 +25,8 @@ interface SheetProps {
   title: string;
   /** Called when the user dismisses the sheet. It must set `visible` to false. */
   onClose: () => void;
+  /** Allows the width that two columns need. */
+  isWide?: boolean;
   testID?: string;
   /** Mounted anew each time that the sheet opens. */
   children: ReactNode;
@@ -62,6 +64,7 @@ export function Sheet({
   visible,
   title,
   onClose,
+  isWide = false,
   testID,
   children,
 }: SheetProps): ReactElement {
@@ -95,6 +98,10 @@ export function Sheet({
       <BottomSheetScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
         onLayout={handleLayout}>
         <View
           key={presentationCount}
@@ -107,6 +114,7 @@ export function Sheet({
           onAccessibilityEscape={onClose}
           style={[
             styles.content,
+            isWide && styles.wide,
             !visible && styles.closing,
             {paddingBottom: insets.bottom + spacing.lg},
           ]}>

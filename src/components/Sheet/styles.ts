@@ -29,6 +29,7 @@ export const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
+  wide: {maxWidth: 720},
   closing: {pointerEvents: 'none'},
   titleRow: {
     flexDirection: 'row',

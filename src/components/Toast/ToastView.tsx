@@ -4,9 +4,10 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Banner, type BannerProps} from 'components/Banner';
 import {shadows, sizes, spacing} from 'theme';
 
-/** A Banner over the top of the window. Touches pass through it. */
+/** A Banner that floats below the header, whose buttons stay visible. Touches pass through it. */
 export function ToastView(props: BannerProps): ReactElement {
-  const top = Math.max(useSafeAreaInsets().top, spacing.md);
+  const headerTop = Math.max(useSafeAreaInsets().top, spacing.md);
+  const top = headerTop + sizes.control + spacing.sm;
   return (
     <View style={[styles.overlay, {top}]}>
       <Banner testID="toast" style={styles.toast} {...props} />

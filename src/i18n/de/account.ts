@@ -23,7 +23,7 @@ export const account: typeof english = {
     offline: 'Ohne Konto kannst du trotzdem zählen.',
     expired:
       'Bitte melde dich erneut an. Deine Bilanz ist auf diesem Handy sicher.',
-    codeTitle: 'Prüfe deine E-Mails',
+    codeTitle: 'Prüfe deine Mails',
     codeSent: 'Dein sechsstelliger Code ging an',
     code: 'Sechsstelliger Code',
     codeLifetime: 'Der Code gilt 10 Minuten.',
@@ -66,7 +66,7 @@ export const account: typeof english = {
     changeName: 'Namen ändern',
     signInHint: 'Bilanz sichern, Mitspieler finden',
     voice: 'Stimme',
-    speechRate: 'Sprechtempo',
+    speechRate: 'Tempo',
     playSample: 'Hörprobe',
     sampleCall: 'Alex zweiundsiebzig, Jo dreiundzwanzig. Frame, Alex.',
     units: 'Entfernungen',

@@ -42,6 +42,7 @@ export const common: typeof english = {
   countries: {UK: 'Großbritannien', CA: 'Kanada', US: 'USA', DE: 'Deutschland'},
   skills: {beginner: 'Anfänger', club: 'Verein', advanced: 'Erfahren'},
   offline: {
+    heading: 'Du bist offline',
     title: 'Du bist offline.',
     message: 'Alles ist auf diesem Handy gespeichert.',
   },

@@ -2,7 +2,7 @@ import type {community as english} from '../en/community';
 
 export const community: typeof english = {
   offlineMessage: 'Neues siehst du, sobald du wieder online bist.',
-  tooLong: 'Höchstens %{count} Zeichen sind erlaubt.',
+  tooLong: 'Verwende höchstens %{count} Zeichen.',
   ownName: '%{name} (du)',
   findPlayers: 'Spieler finden',
   decline: 'Ablehnen',
@@ -88,7 +88,7 @@ export const community: typeof english = {
   inviteForm: {
     direct: {
       title: 'Zum Spiel einladen',
-      explanation: 'Die Einladung endet drei Stunden nach dem Beginn.',
+      explanation: 'Die Einladung gilt bis drei Stunden nach Spielbeginn.',
       startTime: 'Uhrzeit',
       placeholder: 'Lust auf ein paar Frames?',
       submit: 'Einladung senden',
@@ -175,7 +175,7 @@ export const community: typeof english = {
     emptyTitle: 'Du hast den Anstoß',
     emptyMessage: 'Schreib %{name} eine Nachricht oder schlag ein Spiel vor.',
     inputLabel: 'Nachricht',
-    placeholder: 'Nachricht schreiben',
+    placeholder: 'Deine Nachricht',
     send: 'Senden',
     states: {sending: 'Wird gesendet …', sent: 'Gesendet', read: 'Gelesen'},
     failures: {

@@ -75,6 +75,7 @@ export const venues: typeof english = {
     homeSet: 'Das ist jetzt dein Heimclub.',
     homeCleared: 'Das ist nicht mehr dein Heimclub.',
     callFailure: 'Der Anruf ließ sich nicht starten. Die Nummer ist %{phone}.',
+    sectionsFailure: 'Einladungen, Spieler und Breaks nicht geladen',
     removedTitle: 'Dieser Club ist nicht mehr eingetragen',
     missing: {
       both: 'Tische oder Telefon ergänzen',
@@ -101,10 +102,18 @@ export const venues: typeof english = {
     addressPlaceholder: 'Straße und Ort',
     country: 'Land',
     pin: 'Markierung auf der Karte',
-    pinHint: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
-    pinSetHint: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
-    pinApproximateHint:
-      'Die Postleitzahl gibt nur die Gegend an. Schiebe die Markierung auf den Club oder nutze dort deinen Standort.',
+    pinHints: {
+      unset: 'Markiere den Club: per Karte, Postleitzahl oder Standort.',
+      exact: 'Markiert. Zum Ändern ziehen oder auf die Karte tippen.',
+      approximate:
+        'Die Postleitzahl gibt nur die Gegend an. Schiebe die Markierung auf den Club oder nutze dort deinen Standort.',
+    },
+    pinHintsWithoutMap: {
+      unset: 'Markiere den Club: per Postleitzahl oder Standort.',
+      exact: 'Der Club ist markiert.',
+      approximate:
+        'Die Postleitzahl gibt nur die Gegend an. Genauer wird es, wenn du im Club deinen Standort nutzt.',
+    },
     tables: 'Snookertische (optional)',
     tablesPlaceholder: 'Wie viele?',
     phone: 'Telefon (optional)',

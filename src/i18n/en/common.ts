@@ -45,6 +45,7 @@ export const common = {
   },
   skills: {beginner: 'Beginner', club: 'Club', advanced: 'Advanced'},
   offline: {
+    heading: "You're offline",
     title: "You're offline.",
     message: 'Everything is saved on this phone.',
   },

@@ -1,6 +1,6 @@
 export const community = {
   offlineMessage: 'This updates when you reconnect.',
-  tooLong: 'Keep it to %{count} characters.',
+  tooLong: 'Use %{count} characters or fewer.',
   ownName: '%{name} (you)',
   findPlayers: 'Find players',
   decline: 'Decline',
@@ -83,7 +83,7 @@ export const community = {
   inviteForm: {
     direct: {
       title: 'Invite to game',
-      explanation: 'The invitation ends three hours after its start.',
+      explanation: 'They can accept until three hours after the start.',
       startTime: 'Time',
       placeholder: 'Fancy a few frames?',
       submit: 'Send invitation',

@@ -70,6 +70,7 @@ export const venues = {
     homeSet: 'This is now your home venue.',
     homeCleared: 'This is no longer your home venue.',
     callFailure: "The call couldn't be started. The number is %{phone}.",
+    sectionsFailure: "Invites, players and breaks didn't load",
     removedTitle: 'This venue is no longer listed',
     missing: {
       both: 'Add the table count or phone',
@@ -96,10 +97,18 @@ export const venues = {
     addressPlaceholder: 'Street and town',
     country: 'Country',
     pin: 'Pin on the map',
-    pinHint: 'Set the pin: tap the map, enter a postcode or use your location.',
-    pinSetHint: 'Pin set. To move it, drag it or tap the map.',
-    pinApproximateHint:
-      'A postcode gives only the rough area. Move the pin onto the club, or use your location there.',
+    pinHints: {
+      unset: 'Set the pin: tap the map, enter a postcode or use your location.',
+      exact: 'Pin set. To move it, drag it or tap the map.',
+      approximate:
+        'A postcode gives only the rough area. Move the pin onto the club, or use your location there.',
+    },
+    pinHintsWithoutMap: {
+      unset: 'Set the pin: enter a postcode or use your location.',
+      exact: 'Pin set.',
+      approximate:
+        'A postcode gives only the rough area. For the exact spot, use your location at the club.',
+    },
     tables: 'Snooker tables (optional)',
     tablesPlaceholder: 'How many?',
     phone: 'Phone (optional)',

@@ -30,6 +30,7 @@ export function BlockedPlayersScene({
           title={t('community.block.emptyTitle')}
           message={t('community.block.emptyMessage')}>
           <Button
+            variant="accent"
             label={t('common.back')}
             onPress={() => navigation.goBack()}
           />

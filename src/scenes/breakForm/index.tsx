@@ -62,7 +62,8 @@ function BreakForm({savedBreak}: {savedBreak?: Break}) {
       {savedBreak?.matchId ? (
         <Field hint={t('record.breakForm.scoredInMatch')}>
           <BreakCard
-            label={formatBreakOrigin(savedBreak, t)}
+            label={t('scoreboard.figures.break')}
+            origin={formatBreakOrigin(savedBreak, t)}
             value={savedBreak}
           />
         </Field>

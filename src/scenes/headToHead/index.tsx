@@ -40,7 +40,7 @@ function HeadToHeadContent({headToHead}: {headToHead: HeadToHead}) {
       </SectionLabel>
       <ListGroup>
         {recentMatches.map(match => (
-          <MatchRow key={match.id} match={match} />
+          <MatchRow key={match.id} match={match} hideOpponent />
         ))}
       </ListGroup>
     </Screen>

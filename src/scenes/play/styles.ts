@@ -3,7 +3,7 @@ import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   settingsButton: {marginRight: -10},
-  firstMatchButton: {flex: 1, maxWidth: 280, marginTop: spacing.sm},
+  firstMatchButton: {minWidth: 280, marginTop: spacing.sm},
   resumeCard: {gap: 10},
   statusRow: {
     flexDirection: 'row',

@@ -18,6 +18,6 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   portraitEndTurn: {flex: 1, minHeight: 0, borderRadius: radii.md},
-  portraitUndo: {minHeight: 0},
+  portraitUndo: {minHeight: 0, maxWidth: '46%'},
   landscapeAction: {height: ROW_HEIGHTS.fouls, paddingHorizontal: spacing.xs},
 });

@@ -7,7 +7,7 @@ import {LocationField, useLocationLookup} from 'components/LocationField';
 import type {SearchLocation} from 'data/redux/searchArea';
 import {getDistanceKm} from 'domain/geography/distance';
 import type {Coordinates} from 'domain/geography/types';
-import {useTranslation, type TranslationKey} from 'i18n';
+import {useTranslation} from 'i18n';
 import type {MapViewport} from 'services/components';
 import {getPinViewport} from './initialForm';
 import {styles} from './styles';
@@ -21,19 +21,17 @@ interface PinFieldProps {
   onChange: (position: Coordinates) => void;
 }
 
-function getHintKey(
+function getPinState(
   position: Coordinates | null,
   location: SearchLocation | null,
-): TranslationKey {
+): 'unset' | 'approximate' | 'exact' {
   if (!position) {
-    return 'venues.form.pinHint';
+    return 'unset';
   }
   const isAtDistrictCenter =
     location?.source === 'postcode' &&
     getDistanceKm(location.center, position) === 0;
-  return isAtDistrictCenter
-    ? 'venues.form.pinApproximateHint'
-    : 'venues.form.pinSetHint';
+  return isAtDistrictCenter ? 'approximate' : 'exact';
 }
 
 /** Sets the pin on the map, or by postcode or GPS, which also work without a map. */
@@ -46,6 +44,8 @@ export function PinField({
   const {t} = useTranslation();
   const [location, setLocation] = useState<SearchLocation | null>(null);
   const [viewport, setViewport] = useState(initialViewport);
+  const [isMapAvailable, setIsMapAvailable] = useState(true);
+  const hintGroup = isMapAvailable ? 'pinHints' : 'pinHintsWithoutMap';
   const lookup = useLocationLookup(location, found => {
     setLocation(found);
     setViewport(getPinViewport(found));
@@ -62,13 +62,14 @@ export function PinField({
   return (
     <Field
       label={t('venues.form.pin')}
-      hint={t(getHintKey(position, location))}
-      error={isInvalid ? t('venues.form.pinHint') : undefined}>
+      hint={t(`venues.form.${hintGroup}.${getPinState(position, location)}`)}
+      error={isInvalid ? t(`venues.form.${hintGroup}.unset`) : undefined}>
       <LocationField lookup={lookup} />
       <AreaMap
         height={MAP_HEIGHT}
         viewport={viewport}
         editableMarker={{position, element, onChange}}
+        onAvailabilityChange={setIsMapAvailable}
       />
     </Field>
   );

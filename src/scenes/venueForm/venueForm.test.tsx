@@ -92,6 +92,16 @@ test('without a map, a postcode sets the pin', async () => {
   expect(api.state.venues).toMatchObject([S1_CENTER]);
 });
 
+test('without a map, the hint offers only a postcode and the location', async () => {
+  await renderNamedForm();
+
+  fireEvent(screen.getByTestId('map'), 'unavailable');
+
+  expect(
+    screen.getByText('Set the pin: enter a postcode or use your location.'),
+  ).toBeOnTheScreen();
+});
+
 test("a postcode's pin is described as approximate", async () => {
   await renderNamedForm();
 

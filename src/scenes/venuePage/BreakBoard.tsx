@@ -2,11 +2,10 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
-import {SectionFallback} from 'components/LoadState';
+import {SectionFallback, type LoadStateProps} from 'components/LoadState';
 import {SectionLabel} from 'components/SectionLabel';
 import {Text} from 'components/Text';
-import {useGetBreakBoardQuery, type BreakBoardEntry} from 'data/api';
-import {useLoadStatus} from 'data/api/useLoadStatus';
+import type {BreakBoardEntry} from 'data/api';
 import {useTranslation} from 'i18n';
 import {formatDate} from 'i18n/format';
 import {styles} from './styles';
@@ -66,13 +65,16 @@ function EntryList({entries}: {entries: BreakBoardEntry[]}) {
   );
 }
 
-export function BreakBoard({venueId}: {venueId: string}): ReactElement {
+interface BreakBoardProps extends LoadStateProps {
+  entries: BreakBoardEntry[] | undefined;
+}
+
+export function BreakBoard({
+  entries,
+  status,
+  onRetry,
+}: BreakBoardProps): ReactElement {
   const {t} = useTranslation();
-  const query = useGetBreakBoardQuery(
-    {id: venueId},
-    {refetchOnMountOrArgChange: true},
-  );
-  const status = useLoadStatus(query);
   return (
     <>
       <SectionLabel
@@ -83,10 +85,10 @@ export function BreakBoard({venueId}: {venueId: string}): ReactElement {
         }>
         {t('venues.breakBoard.title')}
       </SectionLabel>
-      {query.currentData ? (
-        <EntryList entries={query.currentData.entries} />
+      {entries ? (
+        <EntryList entries={entries} />
       ) : (
-        <SectionFallback status={status} onRetry={query.refetch} />
+        <SectionFallback status={status} onRetry={onRetry} />
       )}
     </>
   );

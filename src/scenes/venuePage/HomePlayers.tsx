@@ -5,13 +5,18 @@ import {ListRow} from 'components/ListRow';
 import {SectionFallback} from 'components/LoadState';
 import {PlayerRow} from 'components/PlayerRow';
 import {SectionLabel} from 'components/SectionLabel';
-import {useHomePlayers} from 'data/community/playerLists';
+import type {PlayerList} from 'data/community/playerLists';
 import {useTranslation} from 'i18n';
 
-export function HomePlayers({venueId}: {venueId: string}): ReactElement {
+export function HomePlayers({
+  players,
+  status,
+  hasMore,
+  isLoadingMore,
+  loadMore,
+  reload,
+}: PlayerList): ReactElement {
   const {t} = useTranslation();
-  const {players, status, hasMore, isLoadingMore, loadMore, reload} =
-    useHomePlayers(venueId);
 
   return (
     <>

@@ -5,25 +5,24 @@ import {ExpandableList} from 'components/ExpandableList';
 import {InviteCard} from 'components/InviteCard';
 import {ListGroup} from 'components/ListGroup';
 import {ListRow} from 'components/ListRow';
-import {SectionFallback} from 'components/LoadState';
+import {SectionFallback, type LoadStateProps} from 'components/LoadState';
 import {SectionLabel} from 'components/SectionLabel';
-import {useListVenueInvitesQuery, type VenueReference} from 'data/api';
-import {useLoadStatus} from 'data/api/useLoadStatus';
+import type {Invite, VenueReference} from 'data/api';
 import {useTranslation} from 'i18n';
+
+interface OpenInvitesProps extends LoadStateProps {
+  venue: VenueReference;
+  invites: Invite[] | undefined;
+}
 
 export function OpenInvites({
   venue: {id, name},
-}: {
-  venue: VenueReference;
-}): ReactElement {
+  invites,
+  status,
+  onRetry,
+}: OpenInvitesProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const query = useListVenueInvitesQuery(
-    {id},
-    {refetchOnMountOrArgChange: true},
-  );
-  const status = useLoadStatus(query);
-  const invites = query.currentData?.invites;
 
   return (
     <>
@@ -41,7 +40,7 @@ export function OpenInvites({
         }>
         {t('community.venue.openInvites')}
       </SectionLabel>
-      {!invites && <SectionFallback status={status} onRetry={query.refetch} />}
+      {!invites && <SectionFallback status={status} onRetry={onRetry} />}
       {invites?.length === 0 && (
         <ListGroup testID="no-open-invites">
           <ListRow

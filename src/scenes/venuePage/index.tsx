@@ -10,10 +10,8 @@ import {VenueCard} from 'components/VenueCard';
 import {useTranslation} from 'i18n';
 import type {SceneProps} from 'navigation/routes';
 import {radii, sizes} from 'theme';
-import {BreakBoard} from './BreakBoard';
-import {HomePlayers} from './HomePlayers';
+import {CommunitySections} from './CommunitySections';
 import {MissingDetails} from './MissingDetails';
-import {OpenInvites} from './OpenInvites';
 import {useVenuePageViewModel} from './useVenuePageViewModel';
 import {VenueActions} from './VenueActions';
 
@@ -62,11 +60,7 @@ export function VenuePageScene({route}: SceneProps<'VenuePage'>): ReactElement {
           {status === 'offline' ? (
             <OfflineBanner message={t('venues.offline.pageMessage')} />
           ) : (
-            <>
-              <OpenInvites venue={venue} />
-              <HomePlayers venueId={venue.id} />
-              <BreakBoard venueId={venue.id} />
-            </>
+            <CommunitySections venue={venue} />
           )}
           <MissingDetails venue={venue} />
         </>

@@ -138,6 +138,21 @@ test('an uncached venue that failed to load can be retried', async () => {
   expect(await screen.findByTestId('venue-card')).toBeOnTheScreen();
 });
 
+test('one Retry reloads the three sections when all of them failed', async () => {
+  const {venue} = await renderPage({}, path =>
+    ['invites', 'players', 'break-board'].forEach(section =>
+      api.stubError(`GET ${path}/${section}`, 500, 'internal_error'),
+    ),
+  );
+  serveVenue(api, venue);
+
+  await pressControls('retry');
+
+  expect(await screen.findByTestId('no-open-invites')).toBeOnTheScreen();
+  expect(await screen.findByTestId('no-home-players')).toBeOnTheScreen();
+  expect(await screen.findByTestId('break-board')).toBeOnTheScreen();
+});
+
 test('a complete venue asks for no details', async () => {
   await renderPage({tables: 6, phone: '0114 496 0147'});
 

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {NoticeCard} from 'components/NoticeCard';
+import {RetryCard} from 'components/RetryCard';
 import {SkeletonList} from 'components/Skeleton';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectSearchArea} from 'data/redux/searchArea';
@@ -20,15 +21,6 @@ export function EmptyDirectory({
   const {t} = useTranslation();
   const {radiusKm} = useAppSelector(selectSearchArea);
   const hasWiderRadius = radiusKm < Math.max(...SEARCH_RADII_KM);
-  const retryButton = (
-    <Button
-      testID="retry"
-      size="medium"
-      icon="refresh"
-      label={t('common.retry')}
-      onPress={search.reload}
-    />
-  );
 
   switch (search.status) {
     case 'idle':
@@ -37,22 +29,14 @@ export function EmptyDirectory({
       return <SkeletonList rowCount={3} />;
     case 'offline':
       return (
-        <NoticeCard
-          illustration="snookered"
+        <RetryCard
           title={t('venues.offline.uncachedTitle')}
-          message={t('venues.offline.uncachedMessage')}>
-          {retryButton}
-        </NoticeCard>
+          message={t('venues.offline.uncachedMessage')}
+          onRetry={search.reload}
+        />
       );
     case 'failed':
-      return (
-        <NoticeCard
-          illustration="snookered"
-          title={t('common.loadFailure.title')}
-          message={t('common.loadFailure.message')}>
-          {retryButton}
-        </NoticeCard>
-      );
+      return <RetryCard onRetry={search.reload} />;
     case 'ready':
       return (
         <NoticeCard

@@ -26,6 +26,7 @@ export function ResumeCard({
       style={styles.resumeCard}>
       <View style={styles.statusRow}>
         <Badge
+          uppercase
           tone={isRemote ? 'gold' : 'accent'}
           label={t(`play.resume.${kind}.status`)}
         />

@@ -1,9 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import type {RedsStart} from 'domain/scoring';
 import {useTranslation} from 'i18n';
+import {styles} from '../styles';
 
 function PlayMatchButton() {
   const {t} = useTranslation();
@@ -25,12 +27,14 @@ export function NoBreaksState(): ReactElement {
     <EmptyState
       title={t('record.empty.title')}
       message={t('record.empty.message')}>
-      <Button
-        testID="add-first-break"
-        label={t('record.addBreak')}
-        onPress={() => navigation.navigate('BreakForm')}
-      />
-      <PlayMatchButton />
+      <View style={styles.emptyActions}>
+        <Button
+          testID="add-first-break"
+          label={t('record.addBreak')}
+          onPress={() => navigation.navigate('BreakForm')}
+        />
+        <PlayMatchButton />
+      </View>
     </EmptyState>
   );
 }

@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Touchable} from 'components/Touchable';
 import {useTranslation} from 'i18n';
-import {colors, radii, sizes} from 'theme';
-import {FittedText} from '../board/FittedText';
+import {colors, radii, sizes, spacing} from 'theme';
+import {FittedText, MAX_WRAPPED_FONT_SCALE} from '../board/FittedText';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 
 const FOLLOW_UPS = [
@@ -35,6 +35,8 @@ export function FollowUpChips({
             variant={isDense ? 'tag' : 'captionStrong'}
             align="center"
             numberOfLines={2}
+            allowFontScaling={!isDense}
+            maxFontSizeMultiplier={MAX_WRAPPED_FONT_SCALE}
             style={isDense && styles.denseLabel}>
             {t(`scoreboard.shots.${kind}`)}
           </FittedText>
@@ -54,7 +56,7 @@ const styles = StyleSheet.create({
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 6,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
     borderWidth: 1,
     borderColor: colors.controlBorder,

@@ -9,7 +9,7 @@ import {useTranslation} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {colors, radii} from 'theme';
 import {Figure} from '../board/Figure';
-import {FittedText} from '../board/FittedText';
+import {FittedText, MAX_WRAPPED_FONT_SCALE} from '../board/FittedText';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {cardStyles} from './cardStyles';
 
@@ -53,7 +53,11 @@ export function FrameResultCard({
           <Icon name="trophy" size={24} color="gold" />
         </View>
         <View style={cardStyles.flexible}>
-          <FittedText variant="heading" color="gold" numberOfLines={2}>
+          <FittedText
+            variant="heading"
+            color="gold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_WRAPPED_FONT_SCALE}>
             {headline}
           </FittedText>
           <FittedText color="textMuted">
@@ -76,6 +80,7 @@ export function FrameResultCard({
         <Button
           variant="primary"
           size="regular"
+          numberOfLines={1}
           style={styles.action}
           {...action}
         />

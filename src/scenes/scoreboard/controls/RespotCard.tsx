@@ -7,7 +7,7 @@ import {BLACK, PLAYERS} from 'domain/scoring';
 import {countCodePoints} from 'domain/text';
 import {useTranslation} from 'i18n';
 import {radii, sizes, spacing} from 'theme';
-import {FittedText} from '../board/FittedText';
+import {FittedText, MAX_WRAPPED_FONT_SCALE} from '../board/FittedText';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {cardStyles} from './cardStyles';
 
@@ -47,6 +47,7 @@ export function RespotCard({viewModel}: ViewModelProps): ReactElement {
             })}
             size={hasLongName ? 'small' : 'regular'}
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_WRAPPED_FONT_SCALE}
             style={styles.button}
           />
         ))}

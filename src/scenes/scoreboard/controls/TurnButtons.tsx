@@ -15,6 +15,7 @@ export function UndoButton({
     <Button
       testID="undo"
       icon="undo"
+      numberOfLines={1}
       label={t('scoreboard.undo')}
       disabled={!viewModel.canUndo}
       onPress={viewModel.undoLastShot}
@@ -33,6 +34,7 @@ export function EndTurnButton({
       testID="end-turn"
       variant="accent"
       icon="swap-horizontal"
+      numberOfLines={1}
       label={t('scoreboard.shots.endTurn')}
       {...viewModel.getShotControlProps({kind: 'endTurn'})}
       {...props}

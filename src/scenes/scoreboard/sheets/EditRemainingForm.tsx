@@ -10,6 +10,7 @@ import {
   getPositionAfterEdit,
 } from 'domain/scoring';
 import {useTranslation} from 'i18n';
+import {FormColumns} from './FormColumns';
 import {tableEditSchema} from './schemas';
 import {TableFields} from './TableFields';
 import type {ShotFormProps} from './types';
@@ -17,6 +18,7 @@ import type {ShotFormProps} from './types';
 export function EditRemainingForm({
   frame,
   redsStart,
+  isLandscape,
   onSubmit,
 }: ShotFormProps): ReactElement {
   const {t} = useTranslation();
@@ -36,13 +38,16 @@ export function EditRemainingForm({
   );
 
   return (
-    <>
-      <TableFields
-        table={tableField.value}
-        maxReds={redsStart}
-        colourOptions={COLOURS}
-        onChange={tableField.onChange}
-      />
+    <FormColumns
+      isLandscape={isLandscape}
+      tableFields={
+        <TableFields
+          table={tableField.value}
+          maxReds={redsStart}
+          colourOptions={COLOURS}
+          onChange={tableField.onChange}
+        />
+      }>
       <FormTextField
         testID="remaining-override"
         control={control}
@@ -66,6 +71,6 @@ export function EditRemainingForm({
         label={t('scoreboard.editRemaining.submit')}
         onPress={submitForm}
       />
-    </>
+    </FormColumns>
   );
 }

@@ -10,6 +10,7 @@ import {
   listPossibleBreakPoints,
 } from 'domain/scoring';
 import {useTranslation, type Translate} from 'i18n';
+import {FormColumns} from './FormColumns';
 import {createEnteredBreakSchema} from './schemas';
 import {TableFields} from './TableFields';
 import type {ShotFormProps} from './types';
@@ -40,6 +41,7 @@ function formatPossiblePoints(totals: number[], t: Translate): string {
 export function EnterBreakForm({
   frame,
   names,
+  isLandscape,
   onSubmit,
 }: ShotFormProps): ReactElement {
   const {t} = useTranslation();
@@ -68,9 +70,9 @@ export function EnterBreakForm({
     onSubmit({kind: 'enteredBreak', points, ...table}),
   );
 
-  return (
+  const tableFields = (
     <>
-      <Text color="textMuted">
+      <Text variant={isLandscape ? 'caption' : 'body'} color="textMuted">
         {t(
           frame.breakPoints > 0
             ? 'scoreboard.enterBreak.introContinued'
@@ -84,6 +86,11 @@ export function EnterBreakForm({
         colourOptions={[...listColoursLeft(frame), null]}
         onChange={tableField.onChange}
       />
+    </>
+  );
+
+  return (
+    <FormColumns isLandscape={isLandscape} tableFields={tableFields}>
       <FormTextField
         testID="entered-points"
         control={control}
@@ -101,6 +108,6 @@ export function EnterBreakForm({
         label={t('scoreboard.enterBreak.submit')}
         onPress={submitForm}
       />
-    </>
+    </FormColumns>
   );
 }

@@ -2,6 +2,7 @@ import {useRef, useState, type ComponentType, type ReactElement} from 'react';
 import {Sheet} from 'components/Sheet';
 import type {Shot} from 'domain/scoring';
 import {useTranslation} from 'i18n';
+import {useScoreboardLayout} from '../layout';
 import type {ViewModelProps} from '../useScoreboardViewModel';
 import {EditRemainingForm} from './EditRemainingForm';
 import {EndFrameForm} from './EndFrameForm';
@@ -14,10 +15,12 @@ const SHEETS = [
   {kind: 'endFrame', testID: 'end-frame-sheet', Form: EndFrameForm},
 ] as const;
 
-function SheetContent({
-  viewModel,
-  Form,
-}: ViewModelProps & {Form: ComponentType<ShotFormProps>}) {
+interface SheetContentProps extends ViewModelProps {
+  Form: ComponentType<ShotFormProps>;
+  isLandscape: boolean;
+}
+
+function SheetContent({viewModel, Form, isLandscape}: SheetContentProps) {
   // The form keeps showing the frame before its shot while the sheet closes.
   const [frameAtOpening] = useState(viewModel.frame);
   // Validation is asynchronous, so a double tap submits the form twice.
@@ -36,6 +39,7 @@ function SheetContent({
       frame={frameAtOpening}
       names={viewModel.names}
       redsStart={viewModel.match.redsStart}
+      isLandscape={isLandscape}
       onSubmit={submitShot}
     />
   );
@@ -43,6 +47,7 @@ function SheetContent({
 
 export function ScoreboardSheets({viewModel}: ViewModelProps): ReactElement {
   const {t} = useTranslation();
+  const isLandscape = useScoreboardLayout().variant === 'landscape';
   return (
     <>
       {SHEETS.map(({kind, testID, Form}) => (
@@ -51,8 +56,13 @@ export function ScoreboardSheets({viewModel}: ViewModelProps): ReactElement {
           testID={testID}
           title={t(`scoreboard.shots.${kind}`)}
           visible={viewModel.visibleSheet === kind}
+          isWide={isLandscape}
           onClose={() => viewModel.setVisibleSheet(null)}>
-          <SheetContent viewModel={viewModel} Form={Form} />
+          <SheetContent
+            viewModel={viewModel}
+            Form={Form}
+            isLandscape={isLandscape}
+          />
         </Sheet>
       ))}
     </>

@@ -5,5 +5,6 @@ export interface ShotFormProps {
   frame: Frame;
   names: PerPlayer<string>;
   redsStart: RedsStart;
+  isLandscape: boolean;
   onSubmit: (shot: Shot) => void;
 }
