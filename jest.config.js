@@ -44,4 +44,9 @@ const androidProject = {
   testMatch: ['**/*.platforms.test.tsx'],
 };
 
-module.exports = {projects: [iosProject, androidProject], testTimeout: 60_000};
+module.exports = {
+  projects: [iosProject, androidProject],
+  testTimeout: 60_000,
+  // A worker retains each test file's modules, so it is restarted before its heap fills.
+  workerIdleMemoryLimit: '1GB',
+};
