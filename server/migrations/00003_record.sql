@@ -34,7 +34,10 @@ CREATE TABLE matches (
     PRIMARY KEY (owner_id, id),
     CHECK (deleted = (status IS NULL))
 );
-CREATE INDEX matches_change_index ON matches (owner_id, change_number);
+-- The predicate is always true, and limits the index to queries that compare
+-- change_number. Otherwise, until the table has statistics, PostgreSQL also picks
+-- it for a lookup by (owner_id, id), which then reads all of the owner's rows.
+CREATE INDEX matches_change_index ON matches (owner_id, change_number) WHERE change_number IS NOT NULL;
 CREATE INDEX matches_opponent_index ON matches (opponent_user_id) WHERE opponent_user_id IS NOT NULL;
 CREATE INDEX matches_venue_index ON matches (venue_id) WHERE venue_id IS NOT NULL;
 
@@ -78,7 +81,8 @@ CREATE TABLE breaks (
     PRIMARY KEY (owner_id, id),
     CHECK (deleted = (points IS NULL))
 );
-CREATE INDEX breaks_change_index ON breaks (owner_id, change_number);
+-- The predicate has the same purpose as that of matches_change_index.
+CREATE INDEX breaks_change_index ON breaks (owner_id, change_number) WHERE change_number IS NOT NULL;
 CREATE INDEX breaks_match_index ON breaks (match_id) WHERE match_id IS NOT NULL;
 CREATE INDEX breaks_venue_index ON breaks (venue_id) WHERE venue_id IS NOT NULL;
 
